@@ -1,0 +1,117 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+/** What each folder of src/ may import, besides itself. */
+const LAYERS = {
+  planning: [],
+  theme: [],
+  device: ['planning'],
+  db: ['device', 'planning'],
+  photos: ['db', 'device', 'planning'],
+  backup: ['photos', 'db', 'device', 'planning'],
+  store: ['backup', 'photos', 'db', 'device', 'planning'],
+  'components/ui': ['theme'],
+  components: ['theme', 'planning'],
+  screens: ['navigation', 'store', 'components', 'theme', 'planning'],
+  navigation: ['screens', 'store', 'components', 'theme', 'planning'],
+};
+
+const zones = [
+  ...Object.entries(LAYERS).map(([layer, allowed]) => ({
+    target: `./src/${layer}`,
+    from: './src',
+    except: [layer, ...allowed].map((folder) => `./${folder}`),
+    message: `${layer} may import only: ${allowed.join(', ') || 'itself'}.`,
+  })),
+  {
+    target: './src',
+    from: ['./dev', './test', './bench'],
+    message: 'The app ships without these.',
+  },
+  {
+    target: ['./src/!(device)/**', './src/*.tsx', './src/device/*.ts'],
+    from: './src/device/expo',
+    message: 'Only an entry point chooses the device.',
+  },
+];
+
+const notInHermes = { message: 'Hermes lacks it, so it would fail only on a phone.' };
+const HERMES_GAPS = [
+  ...[
+    'toSorted',
+    'groupBy',
+    'fromAsync',
+    'fromBase64',
+    'toBase64',
+    'fromHex',
+    'toHex',
+    'formatToParts',
+  ].map((property) => ({ property, ...notInHermes })),
+  ...[
+    'supportedValuesOf',
+    'DisplayNames',
+    'Segmenter',
+    'PluralRules',
+    'ListFormat',
+    'RelativeTimeFormat',
+    'Locale',
+  ].map((property) => ({ object: 'Intl', property, ...notInHermes })),
+  { object: 'Iterator', ...notInHermes },
+];
+const ITERATOR_HELPER =
+  'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]' +
+  '[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]';
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'reports', 'android', 'ios']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: { eqeqeq: 'error' },
+  },
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
+  },
+  {
+    files: ['index.tsx', '{src,dev}/**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { project: './tsconfig.json' } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-restricted-properties': ['error', ...HERMES_GAPS],
+      'no-restricted-globals': ['error', 'window', 'document', 'navigator'],
+      'no-restricted-syntax': [
+        'error',
+        { selector: ITERATOR_HELPER, ...notInHermes },
+        {
+          selector: 'Literal[value="narrowSymbol"], Property[key.name="signDisplay"]',
+          ...notInHermes,
+        },
+        {
+          selector: 'Literal[value="web"], Property[key.name="web"]',
+          message: 'The app never asks whether it runs in a browser.',
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        ...['react-native-calendars', '@expo/vector-icons', '@expo-google-fonts/inter'].map(
+          (name) => ({
+            name,
+            allowTypeImports: true,
+            message: 'Import the one part by its own path: the index ships all of them.',
+          }),
+        ),
+        { name: 'react-native', importNames: ['Alert', 'Modal'], message: 'Use a sheet.' },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,20 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** The bundler set-up that the phone app and the browser entry share. */
+module.exports = function metroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+
+  // A module runs when it is first used, so a launch pays only for the first screen.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'src/theme/global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.ts'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};

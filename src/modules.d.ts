@@ -1,0 +1,12 @@
+declare module '*.sql' {
+  const script: string;
+  export default script;
+}
+
+// NativeWind ships an empty declaration for its Tailwind preset.
+declare module 'nativewind/preset' {
+  import type { Config } from 'tailwindcss';
+
+  const preset: Config;
+  export default preset;
+}

@@ -1,0 +1,47 @@
+import nativewind from 'nativewind/preset';
+import type { Config } from 'tailwindcss';
+import defaultTheme from 'tailwindcss/defaultTheme';
+import plugin from 'tailwindcss/plugin';
+import { COLUMN_WIDTH, fonts, palettes, radii, textSizes, type Palette } from './src/theme/tokens';
+
+const mapValues = <T, U>(object: Record<string, T>, map: (value: T, key: string) => U) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, map(value, key)]));
+
+const variables = (palette: Palette) =>
+  Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--${name}`, color]));
+
+const rem = (points: number) => `${points / 16}rem`;
+
+export default {
+  content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
+  presets: [nativewind],
+  // `font-bold` names a family here.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...mapValues(palettes.light, (_, name) => `var(--${name})`),
+    },
+    fontFamily: fonts,
+    // Text is in rem and space in px, so a larger text size grows only the text, as on a phone.
+    fontSize: mapValues<readonly [number, number], [string, string]>(textSizes, ([size, line]) => [
+      rem(size),
+      rem(line),
+    ]),
+    spacing: mapValues({ ...defaultTheme.spacing }, (value, step) =>
+      step === 'px' ? value : `${Number(step) * 4}px`,
+    ),
+    extend: {
+      borderRadius: mapValues(radii, (radius) => `${radius}px`),
+      maxWidth: { column: `${COLUMN_WIDTH}px` },
+    },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': variables(palettes.light),
+        '@media (prefers-color-scheme: dark)': { ':root': variables(palettes.dark) },
+      }),
+    ),
+  ],
+} satisfies Config;

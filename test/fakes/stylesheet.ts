@@ -1,0 +1,2 @@
+// Jest has no CSS pipeline, so classes become no styles there.
+export {};
