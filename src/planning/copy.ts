@@ -1,0 +1,44 @@
+import { nameOfCopy } from './lifecycle';
+import type { MaterialEntry, Project, Records } from './records';
+
+type OneProject = Records & { projects: [Project] };
+
+/** A project's plan under new ids: materials, quotes and material photos, but no purchases. */
+export function copyOf(
+  original: Project,
+  materials: readonly MaterialEntry[],
+  { newId, now }: { newId: () => string; now: string },
+): OneProject {
+  const project: Project = {
+    ...original,
+    id: newId(),
+    name: nameOfCopy(original.name),
+    status: 'planning',
+    createdAt: now,
+    updatedAt: now,
+    copiedFromId: original.id,
+  };
+  const copy: OneProject = {
+    projects: [project],
+    materials: [],
+    quotes: [],
+    batches: [],
+    lines: [],
+    images: [],
+  };
+
+  for (const { quotes, photos, ...material } of materials) {
+    const materialId = newId();
+    let selectedQuoteId: string | null = null;
+    for (const quote of quotes) {
+      const id = newId();
+      if (quote.id === material.selectedQuoteId) selectedQuoteId = id;
+      copy.quotes.push({ ...quote, id, materialId });
+    }
+    for (const photo of photos) {
+      copy.images.push({ ...photo, id: newId(), ownerType: 'material', ownerId: materialId });
+    }
+    copy.materials.push({ ...material, id: materialId, projectId: project.id, selectedQuoteId });
+  }
+  return copy;
+}

@@ -1,0 +1,49 @@
+import type { output } from 'zod/mini';
+import type * as schemas from './schemas';
+
+export type Project = output<typeof schemas.projectRecord>;
+export type Material = output<typeof schemas.materialRecord>;
+export type Quote = output<typeof schemas.quoteRecord>;
+export type Batch = output<typeof schemas.batchRecord>;
+export type Line = output<typeof schemas.lineRecord>;
+export type Image = output<typeof schemas.imageRecord>;
+export type Photo = output<typeof schemas.photo>;
+export type ImageOwner = Pick<Image, 'ownerType' | 'ownerId'>;
+
+export type ProjectInput = output<typeof schemas.projectFields>;
+export type MaterialInput = output<typeof schemas.materialFields> & { photos: Photo[] };
+export type QuoteInput = output<typeof schemas.quoteFields>;
+export type LineInput = output<typeof schemas.lineFields>;
+export type BatchInput = output<typeof schemas.batchFields> & {
+  lines: LineInput[];
+  photos: Photo[];
+};
+
+/** Records of every kind, each list in order of entry. */
+export interface Records {
+  projects: Project[];
+  materials: Material[];
+  quotes: Quote[];
+  batches: Batch[];
+  lines: Line[];
+  images: Image[];
+}
+
+/** A material with what belongs to it. */
+export interface MaterialEntry extends Material {
+  quotes: Quote[];
+  photos: Photo[];
+}
+
+/** A purchase batch with what belongs to it. */
+export interface BatchEntry extends Batch {
+  lines: Line[];
+  photos: Photo[];
+}
+
+/** A project with everything in it. */
+export interface ProjectEntry {
+  project: Project;
+  materials: MaterialEntry[];
+  batches: BatchEntry[];
+}

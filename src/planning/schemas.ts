@@ -1,0 +1,122 @@
+import * as z from 'zod/mini';
+import { decimal } from './decimal';
+import { formatExact } from './format';
+import { STATUSES } from './lifecycle';
+import { MAX_LENGTH, MAX_PHOTOS } from './limits';
+import { faultIn, MONEY, PACKS, QUANTITY, WASTE, type NumberRule } from './numberRules';
+import { Refusal } from './Refusal';
+
+/** Trimmed text. It is required when there is a message for leaving it blank. */
+const text = (max: number, whenBlank?: string) =>
+  z.string().check(
+    // SQLite on iOS would cut the text at a NUL.
+    z.overwrite((value) => value.replaceAll('\0', '').trim()),
+    z.refine((value) => whenBlank === undefined || value !== '', whenBlank),
+    z.refine(
+      (value) => value.length <= max || [...value.slice(0, 2 * max + 1)].length <= max,
+      `Use at most ${formatExact(max)} characters`,
+    ),
+  );
+
+const number = (rule: NumberRule) =>
+  z.number().check(({ value, issues }) => {
+    const message = faultIn(decimal(value), rule);
+    if (message) issues.push({ code: 'custom', message, input: value });
+  });
+
+const id = z.string().check(z.regex(/^[^\0]+$/), z.maxLength(MAX_LENGTH.id));
+const pixels = z.int().check(z.positive());
+
+/** Always stored in UTC, so that instants sort as text. */
+export const instant = z.pipe(
+  z.iso.datetime({ offset: true }),
+  z.transform((value) => new Date(value).toISOString()),
+);
+
+// Each `…Fields` is what the user enters. The record adds what the app keeps beside it.
+
+export const projectFields = z.object({
+  name: text(MAX_LENGTH.name, 'Enter a name for the project'),
+  currencyCode: z
+    .string()
+    .check(
+      z.trim(),
+      z.toUpperCase(),
+      z.regex(/^[A-Z]{3}$/, 'Enter a three-letter code, such as EUR'),
+    ),
+  budget: z.nullable(number(MONEY)),
+});
+export const projectRecord = z.object({
+  id,
+  ...projectFields.shape,
+  status: z.enum(STATUSES),
+  createdAt: instant,
+  updatedAt: instant,
+  copiedFromId: z.nullable(id),
+});
+
+export const materialFields = z.object({
+  name: text(MAX_LENGTH.name, 'Enter a name for the material'),
+  requiredQty: number(QUANTITY),
+  unit: text(MAX_LENGTH.unit, 'Enter a unit, such as kg'),
+  wastePct: number(WASTE),
+  notes: text(MAX_LENGTH.note),
+});
+export const materialRecord = z.object({
+  id,
+  projectId: id,
+  ...materialFields.shape,
+  selectedQuoteId: z.nullable(id),
+  sortOrder: z.int32(),
+});
+
+export const quoteFields = z.object({
+  label: text(MAX_LENGTH.label, 'Enter a store or brand'),
+  packSize: number(QUANTITY),
+  packPrice: number(MONEY),
+  note: text(MAX_LENGTH.note),
+});
+export const quoteRecord = z.object({ id, materialId: id, ...quoteFields.shape });
+
+export const batchFields = z.object({
+  date: z.iso.date('Choose a date'),
+  store: text(MAX_LENGTH.store),
+  amountPaid: number(MONEY),
+  note: text(MAX_LENGTH.note),
+});
+export const batchRecord = z.object({ id, projectId: id, ...batchFields.shape });
+
+export const lineFields = z.object({
+  materialId: id,
+  quoteId: z.nullable(id),
+  packsBought: number(PACKS),
+  packSize: number(QUANTITY),
+  linePrice: z.nullable(number(MONEY)),
+});
+export const lineRecord = z.object({ id, batchId: id, ...lineFields.shape });
+
+export const imageRecord = z.object({
+  id,
+  ownerType: z.enum(['material', 'batch']),
+  ownerId: id,
+  fileName: z.string(),
+  width: pixels,
+  height: pixels,
+  createdAt: instant,
+});
+
+/** An image apart from its owner, as a form holds it before the first save. */
+export const photo = z.omit(imageRecord, { ownerType: true, ownerId: true });
+export const photoList = z
+  .array(photo)
+  .check(z.maxLength(MAX_PHOTOS, `Keep at most ${MAX_PHOTOS} photos`));
+
+/** The value as the schema reads it. Refuses with the first fault. */
+export function checked<Schema extends z.ZodMiniType>(
+  schema: Schema,
+  value: z.input<Schema>,
+): z.output<Schema> {
+  const result = schema.safeParse(value);
+  if (!result.success) throw new Refusal(result.error.issues[0]?.message);
+  return result.data;
+}

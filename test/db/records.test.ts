@@ -1,0 +1,26 @@
+import { openDatabase } from '@/db/database';
+import { deleteProject } from '@/db/services/projects';
+import { insertRecords, readRecords } from '@/db/services/records';
+import household from '../../dev/sample/household.backup.json';
+import { nodeCrypto } from '../fakes/crypto';
+import { memorySqlite } from '../fakes/sqlite';
+
+const { formatVersion, appSchema, exportedAt, ...lists } = household;
+const records = { ...lists, images: lists.images.map(({ data, sha256, ...image }) => image) };
+
+async function withHousehold() {
+  const database = await openDatabase(await memorySqlite(), nodeCrypto.newId);
+  await database.write((tx) => insertRecords(tx, records));
+  return database;
+}
+
+test('records come back as they went in, in their order', async () => {
+  const database = await withHousehold();
+  expect(await database.read(readRecords)).toEqual(records);
+});
+
+test('deleting the projects leaves no record of any kind', async () => {
+  const database = await withHousehold();
+  for (const { id } of records.projects) await database.write((tx) => deleteProject(tx, id));
+  expect(Object.values(await database.read(readRecords)).flat()).toEqual([]);
+});
