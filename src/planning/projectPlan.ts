@@ -1,0 +1,77 @@
+import { decimal, max, sum, ZERO, type Decimal } from './decimal';
+import { groupBy } from './lists';
+import { planMaterial, type MaterialPlan } from './materialPlan';
+import { quantityOf } from './progress';
+import type { BatchEntry, Project, ProjectEntry } from './records';
+
+/** Materials with no selected quote count in `unplanned` alone. */
+export interface Totals {
+  planned: Decimal;
+  actual: Decimal;
+  /** Actual − planned. */
+  variance: Decimal;
+  /** Budget − the larger of planned and actual. Null without a budget. */
+  budgetRemaining: Decimal | null;
+  stillToBuy: Decimal;
+  /** Actual + still to buy. */
+  forecast: Decimal;
+  /** Zero when the forecast is within the budget, or there is none. */
+  forecastOverBudget: Decimal;
+  unplanned: number;
+}
+
+export interface ProjectPlan {
+  project: Project;
+  materials: MaterialPlan[];
+  /** The materials that are still short, planned or not. */
+  shortages: MaterialPlan[];
+  /** In order of entry. */
+  batches: BatchEntry[];
+  totals: Totals;
+}
+
+function totalsOf({ budget }: Project, materials: MaterialPlan[], batches: BatchEntry[]): Totals {
+  const choices = materials.flatMap(({ choice }) => choice ?? []);
+  const planned = sum(choices.map(({ cost }) => cost));
+  const actual = sum(batches.map(({ amountPaid }) => amountPaid));
+  const stillToBuy = sum(choices.map(({ remaining }) => remaining.cost));
+  const forecast = actual.plus(stillToBuy);
+  return {
+    planned,
+    actual,
+    variance: actual.minus(planned),
+    budgetRemaining: budget === null ? null : decimal(budget).minus(max(planned, actual)),
+    stillToBuy,
+    forecast,
+    forecastOverBudget: budget === null ? ZERO : max(ZERO, forecast.minus(budget)),
+    unplanned: materials.length - choices.length,
+  };
+}
+
+/** Every figure of a project. Materials unchanged since `previous` keep their plan, so their rows do not redraw. */
+export function planProject(entry: ProjectEntry, previous?: ProjectPlan): ProjectPlan {
+  const { project, batches } = entry;
+  const earlier = new Map(previous?.materials.map((plan) => [plan.material, plan]));
+  const linesOf = groupBy(
+    batches.flatMap(({ lines }) => lines),
+    (line) => line.materialId,
+  );
+
+  const materials = entry.materials.map((material) => {
+    const plan = earlier.get(material);
+    if (plan && batches === previous?.batches) return plan;
+    const purchased = quantityOf(linesOf.get(material.id) ?? []);
+    return plan?.purchased.eq(purchased) ? plan : planMaterial(material, purchased);
+  });
+
+  return {
+    project,
+    materials,
+    shortages: materials.filter(({ isCovered }) => !isCovered),
+    batches,
+    totals: totalsOf(project, materials, batches),
+  };
+}
+
+export const findMaterial = (plan: ProjectPlan, id: string | undefined): MaterialPlan | undefined =>
+  plan.materials.find(({ material }) => material.id === id);
