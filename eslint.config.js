@@ -12,7 +12,7 @@ const LAYERS = {
   store: ['backup', 'photos', 'db', 'device', 'planning'],
   'components/ui': ['theme'],
   components: ['theme', 'planning'],
-  screens: ['navigation', 'store', 'components', 'theme', 'planning'],
+  screens: ['navigation', 'store', 'backup', 'photos', 'device', 'components', 'theme', 'planning'],
   navigation: ['screens', 'store', 'components', 'theme', 'planning'],
 };
 

@@ -4,6 +4,7 @@ const constant = {
   'hero-label': '#d1fae5',
   'hero-soft': '#8fc4b3',
   'hero-track': '#338f75',
+  'hero-over': '#fca5a5',
   brand: '#047857',
   'brand-pack': '#fbbf24',
   hatch: '#f59e0b',
@@ -73,10 +74,12 @@ export const fonts = {
 export const textSizes = {
   micro: [12, 16],
   caption: [13, 18],
+  label: [14, 20],
   body: [15, 21],
   row: [16, 22],
   heading: [18, 24],
   figure: [21, 26],
+  total: [25, 30],
   title: [28, 34],
   display: [34, 40],
 } as const;

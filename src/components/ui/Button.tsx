@@ -1,0 +1,53 @@
+import { Pressable } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const VARIANTS = {
+  solid: { box: 'rounded-button bg-accent', color: 'on-accent' },
+  floating: { box: 'rounded-full bg-accent shadow-lg', color: 'on-accent' },
+  tint: { box: 'rounded-button bg-accent-tint', color: 'accent' },
+  danger: { box: 'rounded-button bg-danger-tint', color: 'danger' },
+  disabled: { box: 'rounded-button bg-divider', color: 'muted' },
+} as const;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
+  disabled?: boolean;
+  /** For a button inside a card. */
+  isCompact?: boolean;
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'solid',
+  disabled,
+  isCompact,
+  className = '',
+}: ButtonProps) {
+  const { box, color } = VARIANTS[disabled ? 'disabled' : variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`max-w-full flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${isCompact ? 'min-h-11 px-3' : 'min-h-[50px] px-5'} ${box} ${className}`}
+    >
+      {icon && <Icon name={icon} color={color} />}
+      <Text
+        size={isCompact ? 'label' : 'row'}
+        weight="semibold"
+        color={color}
+        className="text-center"
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

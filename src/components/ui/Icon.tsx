@@ -1,0 +1,41 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+import type { ColorName } from '@/theme/tokens';
+import { usePalette } from '@/theme/usePalette';
+import { TONES, type Tone } from './tones';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Always decoration: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 20, color = 'ink' }: IconProps) {
+  const palette = usePalette();
+  return <Ionicons aria-hidden name={name} size={size} color={palette[color]} />;
+}
+
+interface RoundIconProps {
+  name: IconName;
+  tone?: Tone;
+}
+
+export function RoundIcon({ name, tone = 'accent' }: RoundIconProps) {
+  return (
+    <View className={`h-10 w-10 items-center justify-center rounded-full ${TONES[tone].tint}`}>
+      <Icon name={name} color={TONES[tone].color} />
+    </View>
+  );
+}
+
+/** The picture of an empty or failed screen. */
+export function Emblem({ name, tone = 'accent' }: RoundIconProps) {
+  return (
+    <View className={`h-20 w-20 items-center justify-center rounded-full ${TONES[tone].tint}`}>
+      <Icon name={name} size={38} color={TONES[tone].color} />
+    </View>
+  );
+}

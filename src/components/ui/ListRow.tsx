@@ -1,0 +1,35 @@
+import type { PropsWithChildren } from 'react';
+import { Pressable } from 'react-native';
+import { Icon, RoundIcon, type IconName } from './Icon';
+import { Lead, Spread } from './Spread';
+import { Caption, Text } from './Text';
+
+interface ListRowProps extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  detail: string;
+  onPress: () => void;
+}
+
+/** A row that opens something. It ends in its child, or else in a chevron. */
+export function ListRow({ icon, title, detail, onPress, children }: ListRowProps) {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="flex-row items-center gap-3 py-3.5 active:opacity-60"
+    >
+      <RoundIcon name={icon} />
+      <Spread className="flex-1">
+        <Lead>
+          <Text size="row" weight="semibold">
+            {title}
+          </Text>
+          <Caption>{detail}</Caption>
+        </Lead>
+        {children}
+      </Spread>
+      {!children && <Icon name="chevron-forward" size={18} color="muted" />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,37 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** The page. It keeps its children clear of the status bar, the home bar and any notch. */
+export function Screen({ children }: PropsWithChildren) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-page"
+      style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+    >
+      {children}
+    </View>
+  );
+}
+
+export function ScreenBody({ children }: PropsWithChildren) {
+  return (
+    // Focusable, so that a keyboard can scroll a page that has no control on it.
+    <ScrollView tabIndex={0} contentContainerClassName="grow gap-2.5 px-4 pb-6 pt-1">
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The bar for a screen's main actions. Its ground runs on under the home bar. */
+export function ScreenFooter(props: Pick<ViewProps, 'children' | 'onLayout'>) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-row flex-wrap gap-2.5 border-t border-divider bg-card px-4 pt-3"
+      style={{ marginBottom: -bottom, paddingBottom: bottom + 12 }}
+      {...props}
+    />
+  );
+}

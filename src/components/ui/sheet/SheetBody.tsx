@@ -1,0 +1,35 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, View } from 'react-native';
+import { RoundIcon, type IconName } from '../Icon';
+import { Caption, Text } from '../Text';
+import type { Tone } from '../tones';
+
+export interface SheetBodyProps extends PropsWithChildren {
+  title: string;
+  icon: IconName;
+  tone?: Tone;
+  subtitle?: string;
+  text?: string;
+}
+
+export function SheetBody({ title, icon, tone, subtitle, text, children }: SheetBodyProps) {
+  return (
+    <ScrollView contentContainerClassName="gap-2.5 px-5 pb-5 pt-3">
+      <View className="flex-row items-center gap-3">
+        <RoundIcon name={icon} tone={tone} />
+        <View className="flex-1">
+          <Text role="heading" size="heading" weight="bold">
+            {title}
+          </Text>
+          {!!subtitle && <Caption>{subtitle}</Caption>}
+        </View>
+      </View>
+      {!!text && (
+        <Text color="muted" className="mb-1">
+          {text}
+        </Text>
+      )}
+      {children}
+    </ScrollView>
+  );
+}

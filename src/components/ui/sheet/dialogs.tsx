@@ -1,0 +1,43 @@
+import { Button } from '../Button';
+import { SheetBody, type SheetBodyProps } from './SheetBody';
+import { ask, dismissSheet } from './sheetStore';
+
+interface Question extends SheetBodyProps {
+  /** The label of the button that says yes. */
+  action: string;
+}
+
+export async function confirm({ action, children, ...body }: Question): Promise<boolean> {
+  const answer = await ask<true>(body.title, (answer) => (
+    <SheetBody {...body}>
+      {children}
+      <Button
+        label={action}
+        variant={body.tone === 'danger' ? 'danger' : 'solid'}
+        onPress={() => answer(true)}
+      />
+      <Button label="Cancel" variant="tint" onPress={dismissSheet} />
+    </SheetBody>
+  ));
+  return answer ?? false;
+}
+
+/** @param text Says what goes with it. */
+export const confirmDelete = (title: string, text: string): Promise<boolean> =>
+  confirm({
+    title,
+    text: `${text} This cannot be undone.`,
+    icon: 'trash-outline',
+    tone: 'danger',
+    action: 'Delete',
+  });
+
+/** Tells the user something, and resolves once they have closed it. */
+export async function inform({ children, ...body }: SheetBodyProps): Promise<void> {
+  await ask(body.title, () => (
+    <SheetBody {...body}>
+      {children}
+      <Button label="OK" variant="tint" onPress={dismissSheet} />
+    </SheetBody>
+  ));
+}

@@ -1,0 +1,55 @@
+import { FlatList, Pressable, View } from 'react-native';
+import { Icon, type IconName } from '../Icon';
+import { Caption, Text } from '../Text';
+import { closeSheet, openSheet } from './sheetStore';
+
+export interface MenuItem {
+  label: string;
+  icon: IconName;
+  detail?: string;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+function MenuRow({ label, icon, detail, isDestructive, onPress }: MenuItem) {
+  const color = isDestructive ? 'danger' : 'ink';
+  function handlePress() {
+    closeSheet();
+    onPress();
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={handlePress}
+      className={`min-h-[52px] flex-row items-center gap-3.5 border-divider py-2 active:opacity-60 ${isDestructive ? 'border-t' : ''}`}
+    >
+      <Icon name={icon} size={22} color={color} />
+      <View className="flex-1">
+        <Text size="row" color={color}>
+          {label}
+        </Text>
+        {!!detail && <Caption>{detail}</Caption>}
+      </View>
+    </Pressable>
+  );
+}
+
+/** Items that are `false` do not apply, and are left out. */
+export function showMenu(title: string, items: readonly (MenuItem | false)[]): void {
+  openSheet({
+    label: title,
+    content: (
+      <FlatList
+        data={items.filter((item) => item !== false)}
+        renderItem={({ item }) => <MenuRow {...item} />}
+        initialNumToRender={16}
+        contentContainerClassName="px-5 pb-4"
+        ListHeaderComponent={
+          <Caption role="heading" weight="semibold" className="py-2">
+            {title}
+          </Caption>
+        }
+      />
+    ),
+  });
+}
