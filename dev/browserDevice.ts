@@ -1,0 +1,25 @@
+import type { Device } from '@/device/device';
+import { expoCrypto } from '@/device/expo/crypto';
+import { connectExpoSqlite } from '@/device/expo/sqlite';
+import { claimDatabase } from './standIns/claimDatabase';
+import { onEscapeKey } from './standIns/escapeKey';
+import { regionCurrency } from './standIns/region';
+
+const switches = new URLSearchParams(location.search);
+
+/** The phone's own implementations where they work in a browser, and stand-ins for the rest. */
+export const browserDevice: Device = {
+  async connectDatabase() {
+    await claimDatabase();
+    const connection = await connectExpoSqlite();
+    if (switches.has('sample')) {
+      const { loadSample } = await import('./sample/loadSample');
+      await loadSample(browserDevice, connection);
+    }
+    return connection;
+  },
+  crypto: expoCrypto,
+  regionCurrency,
+  tick: () => undefined,
+  onBackKey: onEscapeKey,
+};

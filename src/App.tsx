@@ -1,0 +1,68 @@
+import './theme/global.css';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { View } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SheetHost } from './components/ui/sheet/SheetHost';
+import { ToastHost } from './components/ui/toast';
+import type { Device } from './device/device';
+import { Navigator } from './navigation/Navigator';
+import { FailureScreen } from './screens/FailureScreen';
+import { RuntimeContext } from './store/hooks';
+import { useStartup, type Startup } from './store/useStartup';
+import { useAppFonts } from './theme/useAppFonts';
+
+function Crashed({ error, resetErrorBoundary }: FallbackProps) {
+  return (
+    <FailureScreen
+      title="This screen could not be shown"
+      error={error}
+      onRetry={resetErrorBoundary}
+    />
+  );
+}
+
+function Stage({ startup }: { startup: Startup }) {
+  if (startup.status === 'starting') return null;
+  if (startup.status === 'failed') {
+    return (
+      <FailureScreen
+        title="Your projects could not be opened"
+        error={startup.error}
+        onRetry={startup.retry}
+      />
+    );
+  }
+  return (
+    <RuntimeContext value={startup.runtime}>
+      <Navigator />
+    </RuntimeContext>
+  );
+}
+
+export function App({ device }: { device: Device }) {
+  const startup = useStartup(device);
+  const hasFonts = useAppFonts();
+  useEffect(() => {
+    if (hasFonts) hideSplash();
+  }, [hasFonts]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <StatusBar style="auto" />
+        <View className="flex-1 overflow-hidden bg-page">
+          <SheetHost onBackKey={device.onBackKey}>
+            <ErrorBoundary FallbackComponent={Crashed}>
+              {hasFonts && <Stage startup={startup} />}
+            </ErrorBoundary>
+            <ToastHost />
+          </SheetHost>
+        </View>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+}

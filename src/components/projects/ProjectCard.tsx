@@ -1,0 +1,67 @@
+import { Pressable, View } from 'react-native';
+import type { Decimal } from '@/planning/decimal';
+import { formatCount, formatMoney } from '@/planning/format';
+import type { ProjectPlan } from '@/planning/projectPlan';
+import type { Project } from '@/planning/records';
+import { Badge, type BadgeProps } from '../ui/Badge';
+import { IconButton } from '../ui/IconButton';
+import { Stat } from '../ui/Stat';
+import { Caption, Text } from '../ui/Text';
+import { BudgetMeter } from './BudgetMeter';
+import { STATUS_BADGES } from './statusBadges';
+
+function budgetBadge(remaining: Decimal | null, currency: string): BadgeProps {
+  if (!remaining) return { label: 'No budget', tone: 'neutral' };
+  if (remaining.eq(0)) return { label: 'On budget', tone: 'accent' };
+  const amount = formatMoney(remaining, currency);
+  return remaining.gt(0)
+    ? { label: `${amount} left`, tone: 'accent' }
+    : { label: `${amount} over`, tone: 'danger', icon: 'alert-circle' };
+}
+
+interface ProjectCardProps {
+  project: Project;
+  /** Undefined while the project's contents are being read. */
+  plan: ProjectPlan | undefined;
+  onOpen: () => void;
+  onMenu: () => void;
+}
+
+export function ProjectCard({ project, plan, onOpen, onMenu }: ProjectCardProps) {
+  const { name, status, currencyCode } = project;
+  const money = (amount?: Decimal) => (amount ? formatMoney(amount, currencyCode) : '…');
+  return (
+    <View>
+      <Pressable
+        role="button"
+        onPress={onOpen}
+        className="gap-2.5 rounded-card bg-card px-4 py-3.5 active:opacity-70"
+      >
+        <View className="pr-9">
+          <Text size="heading" weight="semibold">
+            {name}
+          </Text>
+          <Caption>
+            {STATUS_BADGES[status].label} · {currencyCode}
+            {plan && ` · ${formatCount(plan.materials.length, 'material')}`}
+          </Caption>
+        </View>
+        <View className="flex-row flex-wrap items-end gap-x-5 gap-y-1">
+          <Stat label="Planned" value={money(plan?.totals.planned)} />
+          <Stat label="Paid" value={money(plan?.totals.actual)} />
+          <View className="ml-auto max-w-full">
+            {plan && <Badge {...budgetBadge(plan.totals.budgetRemaining, currencyCode)} />}
+          </View>
+        </View>
+        {plan && <BudgetMeter plan={plan} on="card" />}
+      </Pressable>
+      <IconButton
+        label={`More for ${name}`}
+        icon="ellipsis-horizontal"
+        color="muted"
+        onPress={onMenu}
+        className="absolute right-1.5 top-2.5"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { TextInput, View } from 'react-native';
+import { describeLinePrices } from '@/planning/basket';
+import type { Decimal } from '@/planning/decimal';
+import { currencySymbol, formatMoney } from '@/planning/format';
+import type { BatchValues, LineValues } from '@/planning/forms';
+import { moneyIn } from '@/planning/numberRules';
+import { moreOrLess } from '@/planning/phrases';
+import { moneyText } from '@/planning/readNumber';
+import { NumberMessage } from '../numbers/NumberMessage';
+import { useNumberField } from '../numbers/useNumberField';
+import { Chip } from '../ui/Chip';
+import { edgeOf } from '../ui/form/FieldBox';
+import type { Form } from '../ui/form/useField';
+import { Icon } from '../ui/Icon';
+import { Caption, TABULAR, Text } from '../ui/Text';
+
+interface AmountPaidProps {
+  form: Form<BatchValues>;
+  basket: readonly LineValues[];
+  /** The basket at quoted prices. It is offered, and never filled in unasked. */
+  estimate: Decimal | null;
+  currency: string;
+  autoFocus: boolean;
+}
+
+export function AmountPaid({ form, basket, estimate, currency, autoFocus }: AmountPaidProps) {
+  const field = useNumberField({
+    form,
+    name: 'amountPaid',
+    label: 'Amount paid',
+    rule: moneyIn(currency),
+    next: 'store',
+  });
+  const paid = field.value;
+  const difference = paid === undefined ? undefined : estimate?.neg().plus(paid);
+  const linePrices = describeLinePrices(basket, paid, currency);
+  const symbol = currencySymbol(currency);
+  const isLong = symbol.length + field.input.value.length > 10;
+  return (
+    <View className={`rounded-card bg-card ${edgeOf(field.isFocused, !!field.message)}`}>
+      <View className="gap-1 px-3.5 py-2.5">
+        <Caption weight="semibold">Amount paid</Caption>
+        <View className="flex-row items-center gap-2">
+          <Text size={isLong ? 'heading' : 'display'} weight="bold" color="muted">
+            {symbol}
+          </Text>
+          <TextInput
+            {...field.input}
+            aria-invalid={!!field.message}
+            autoFocus={autoFocus}
+            placeholder="0.00"
+            className={`min-h-12 min-w-10 flex-1 p-0 font-bold text-ink outline-none ${isLong ? 'text-[1.125rem]' : 'text-[2.375rem]'}`}
+            style={TABULAR}
+          />
+        </View>
+        <NumberMessage field={field} />
+        {estimate && (
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            {difference?.eq(0) ? (
+              <>
+                <Icon name="checkmark-circle" size={17} color="accent" />
+                <Caption>Matches the quoted prices</Caption>
+              </>
+            ) : (
+              <>
+                <Chip
+                  label={`Use quoted ${formatMoney(estimate, currency)}`}
+                  onPress={() => field.setText(moneyText(estimate))}
+                />
+                {difference && <Caption>{moreOrLess(difference, currency)} than quoted</Caption>}
+              </>
+            )}
+          </View>
+        )}
+        {!!linePrices && <Caption>{linePrices}</Caption>}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { formatShortDay, today, type Day } from '@/planning/days';
+import type { BatchValues } from '@/planning/forms';
+import { Chip, ChipRow } from '../ui/Chip';
+import { Suggestions } from '../ui/form/Suggestions';
+import { TextField } from '../ui/form/TextField';
+import { AS_TYPED, type Form } from '../ui/form/useField';
+import { ask } from '../ui/sheet/sheetStore';
+import { DayPicker } from './DayPicker';
+
+interface DateAndStoreProps {
+  form: Form<BatchValues>;
+  stores: readonly string[];
+}
+
+export function DateAndStore({ form, stores }: DateAndStoreProps) {
+  const day = useWatch({ control: form.control, name: 'date' });
+  const label = (day === today() ? 'Today, ' : '') + formatShortDay(day);
+
+  async function handlePickDay() {
+    const picked = await ask<Day>('Choose the date', (answer) => (
+      <DayPicker day={day} onPick={answer} />
+    ));
+    if (picked) form.setValue('date', picked, AS_TYPED);
+  }
+
+  return (
+    <>
+      <View className="flex-row flex-wrap items-start gap-2">
+        <View className="min-h-12 max-w-full flex-row">
+          <Chip
+            label={label}
+            spokenLabel={`Date: ${label}`}
+            icon="calendar-outline"
+            onPress={handlePickDay}
+          />
+        </View>
+        <View className="shrink grow basis-[10rem]">
+          <TextField
+            form={form}
+            name="store"
+            label="Store"
+            icon="storefront-outline"
+            placeholder="Store (optional)"
+            autoCapitalize="words"
+          />
+        </View>
+      </View>
+      {stores.length > 0 && (
+        <ChipRow>
+          <Suggestions form={form} name="store" options={stores} />
+        </ChipRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import { memo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Pressable, View } from 'react-native';
+import { currencySymbol, withUnit } from '@/planning/format';
+import type { BatchValues } from '@/planning/forms';
+import { moneyIn, PACKS, QUANTITY } from '@/planning/numberRules';
+import { fieldText } from '@/planning/readNumber';
+import type { MaterialEntry, Quote } from '@/planning/records';
+import { NumberField } from '../numbers/NumberField';
+import { NumberMessage } from '../numbers/NumberMessage';
+import { useNumberField } from '../numbers/useNumberField';
+import { FieldPair } from '../ui/form/FieldPair';
+import { AS_TYPED, type Form } from '../ui/form/useField';
+import { Icon } from '../ui/Icon';
+import { Lead, Spread } from '../ui/Spread';
+import { Caption, Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+import { choosePack } from './choosePack';
+import { PackStepper } from './PackStepper';
+
+interface LineFieldsProps {
+  form: Form<BatchValues>;
+  index: number;
+  material: MaterialEntry;
+  /** Where the purchase leaves this material. */
+  effect: string;
+  currency: string;
+  onRemove: (index: number) => void;
+}
+
+export const LineFields = memo(function LineFields({
+  form,
+  index,
+  material,
+  effect,
+  currency,
+  onRemove,
+}: LineFieldsProps) {
+  const line = `lines.${index}` as const;
+  const [quoteId, packSize] = useWatch({
+    control: form.control,
+    name: [`${line}.quoteId`, `${line}.packSize`],
+  });
+  const packs = useNumberField({
+    form,
+    name: `${line}.packsBought`,
+    label: 'Packs bought',
+    rule: PACKS,
+  });
+  const [hadPrice] = useState(() => form.getValues(`${line}.linePrice`) !== '');
+  const [wantsPrice, setWantsPrice] = useState(false);
+  const hasPrice = hadPrice || wantsPrice;
+  const quote = material.quotes.find(({ id }) => id === quoteId);
+
+  function handleSwap(chosen: Quote | null) {
+    form.setValue(`${line}.packSize`, chosen ? fieldText(chosen.packSize) : packSize, AS_TYPED);
+    form.setValue(`${line}.quoteId`, chosen?.id ?? null, AS_TYPED);
+  }
+
+  return (
+    <View testID="purchase-line" className="pt-3">
+      <Spread>
+        <Lead>
+          <Pressable
+            role="button"
+            accessibilityHint="Chooses another pack"
+            onPress={() => choosePack(material, currency, handleSwap)}
+            className="min-h-11 justify-center active:opacity-60"
+          >
+            <Text size="row" weight="semibold">
+              {material.name}
+            </Text>
+            <View className="flex-row items-center gap-1">
+              <Caption weight="semibold" color="accent">
+                {quote ? `${withUnit(packSize, material.unit)} · ${quote.label}` : 'No quote'}
+              </Caption>
+              <Icon name="chevron-down" size={14} color="accent" />
+            </View>
+          </Pressable>
+        </Lead>
+        <PackStepper field={packs} onRemove={() => onRemove(index)} />
+      </Spread>
+      <NumberMessage field={packs} />
+      {(!quote || hasPrice) && (
+        <View className="pt-2">
+          <FieldPair>
+            {!quote && (
+              <NumberField
+                form={form}
+                name={`${line}.packSize`}
+                label="Pack size"
+                rule={QUANTITY}
+                suffix={material.unit}
+              />
+            )}
+            {hasPrice && (
+              <NumberField
+                form={form}
+                name={`${line}.linePrice`}
+                label="Line price"
+                placeholder="All packs"
+                rule={moneyIn(currency)}
+                prefix={currencySymbol(currency)}
+                autoFocus={wantsPrice}
+              />
+            )}
+          </FieldPair>
+        </View>
+      )}
+      <Spread className="min-h-10">
+        <Caption>{effect}</Caption>
+        {!hasPrice && <TextButton label="Add line price" onPress={() => setWantsPrice(true)} />}
+      </Spread>
+    </View>
+  );
+});

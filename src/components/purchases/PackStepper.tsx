@@ -1,0 +1,69 @@
+import { TextInput, View } from 'react-native';
+import { PACKS } from '@/planning/numberRules';
+import { fieldText } from '@/planning/readNumber';
+import type { useNumberField } from '../numbers/useNumberField';
+import { IconButton } from '../ui/IconButton';
+import { TABULAR, Text } from '../ui/Text';
+
+interface PackStepperProps {
+  field: ReturnType<typeof useNumberField>;
+  onRemove: () => void;
+}
+
+/** A pack count that can be stepped or typed. At one pack, the minus removes the line. */
+export function PackStepper({
+  field: { value = 0, input, isFocused, message, setText },
+  onRemove,
+}: PackStepperProps) {
+  const step = (by: number) => setText(fieldText(Math.min(PACKS.max, value + by)));
+  const idleEdge = isFocused ? 'border-accent' : 'border-divider';
+  return (
+    <View className="max-w-full flex-row items-center gap-0.5">
+      {value > 1 ? (
+        <IconButton
+          label="One pack fewer"
+          icon="remove"
+          color="accent"
+          className="bg-accent-tint"
+          onPress={() => step(-1)}
+        />
+      ) : (
+        <IconButton
+          label="Remove line"
+          icon="remove"
+          color="danger"
+          className="bg-danger-tint"
+          onPress={onRemove}
+        />
+      )}
+      <View
+        className={`min-h-11 min-w-11 shrink justify-center border-b-2 ${message ? 'border-danger' : idleEdge}`}
+      >
+        {/* An input does not grow with its text, so an unseen copy of the text gives it its width. */}
+        <Text
+          aria-hidden
+          size="heading"
+          weight="semibold"
+          numberOfLines={1}
+          className="px-1 opacity-0"
+        >
+          {input.value}
+        </Text>
+        <TextInput
+          {...input}
+          aria-invalid={!!message}
+          selectTextOnFocus
+          className="absolute h-full w-full p-0 text-center font-semibold text-[1.125rem] text-ink outline-none"
+          style={TABULAR}
+        />
+      </View>
+      <IconButton
+        label="One pack more"
+        icon="add"
+        color="accent"
+        className="bg-accent-tint"
+        onPress={() => step(1)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,129 @@
+import { Pressable, View } from 'react-native';
+import type { Comparison, Option } from '@/planning/comparison';
+import { formatExact, formatMoney, formatQuantity, plural } from '@/planning/format';
+import { describePack } from '@/planning/phrases';
+import { formatPer, formatUnitPrice } from '@/planning/unitPrice';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Lead, Spread } from '../ui/Spread';
+import { Caption, Span, Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+import { PackBar } from './PackBar';
+
+interface QuoteCardProps {
+  option: Option;
+  comparison: Comparison;
+  unit: string;
+  currency: string;
+  isSelected: boolean;
+  isReadOnly: boolean;
+  onSelect: () => void;
+  onMenu: () => void;
+  onShowCalculation: () => void;
+}
+
+function QuoteFigures({
+  option,
+  unit,
+  currency,
+}: Pick<QuoteCardProps, 'option' | 'unit' | 'currency'>) {
+  const { packs, surplus, unitPrice } = option;
+  return (
+    <Spread>
+      <Caption>
+        <Span>{formatExact(packs)}</Span> {plural(packs, 'pack')}
+      </Caption>
+      <Caption>
+        <Span>{formatQuantity(surplus, unit)}</Span> surplus
+      </Caption>
+      <Caption>
+        <Span>{formatUnitPrice(unitPrice, (amount) => formatMoney(amount, currency))}</Span>{' '}
+        {formatPer(unitPrice, unit)}
+      </Caption>
+    </Spread>
+  );
+}
+
+export function QuoteCard(props: QuoteCardProps) {
+  const {
+    option,
+    comparison,
+    unit,
+    currency,
+    isSelected,
+    isReadOnly,
+    onSelect,
+    onMenu,
+    onShowCalculation,
+  } = props;
+  const { quote, cost, extraCost } = option;
+  return (
+    // The whole card takes a tap. For a screen reader, the radio and the two buttons are siblings.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      testID="quote-card"
+      onPress={isReadOnly ? undefined : onSelect}
+      className={`rounded-card border-2 bg-card px-3.5 pt-3 ${isSelected ? 'border-accent' : 'border-card'}`}
+    >
+      <Pressable
+        role="radio"
+        aria-checked={isSelected}
+        disabled={isReadOnly}
+        onPress={onSelect}
+        className="gap-1.5 active:opacity-70"
+      >
+        <View className={`flex-row items-center gap-2.5 ${isReadOnly ? '' : 'pr-6'}`}>
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={26}
+            color={isSelected ? 'accent' : 'muted'}
+          />
+          <Spread className="flex-1">
+            <Lead>
+              <Text size="row" weight="semibold">
+                {quote.label}
+              </Text>
+              <Caption>{describePack(quote, unit, currency)}</Caption>
+            </Lead>
+            <View className="max-w-full items-end">
+              <Text size="figure" weight="bold">
+                {formatMoney(cost, currency)}
+              </Text>
+              {extraCost.gt(0) && <Caption>{formatMoney(extraCost, currency)} more</Caption>}
+            </View>
+          </Spread>
+        </View>
+        <PackBar
+          cover={option}
+          needed={comparison.needed}
+          scale={comparison.scale}
+          isHighlighted={isSelected}
+        />
+        <QuoteFigures option={option} unit={unit} currency={currency} />
+        {!!quote.note && <Caption>{quote.note}</Caption>}
+      </Pressable>
+      {!isReadOnly && (
+        <IconButton
+          label={`More for ${quote.label}`}
+          icon="ellipsis-vertical"
+          size={18}
+          color="muted"
+          onPress={onMenu}
+          className="absolute -right-0.5 top-2.5"
+        />
+      )}
+      <Spread className="py-0.5">
+        {option.lowestCost && <Badge label="Lowest project cost" icon="trophy" tone="accent" />}
+        {option.lowestUnitPrice && <Badge label="Lowest unit price" icon="pricetag" tone="info" />}
+        <TextButton
+          label="Show calculation"
+          icon="chevron-forward"
+          onPress={onShowCalculation}
+          className="ml-auto"
+        />
+      </Spread>
+    </Pressable>
+  );
+}

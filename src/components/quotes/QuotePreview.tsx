@@ -1,0 +1,91 @@
+import { useWatch } from 'react-hook-form';
+import { compare } from '@/planning/comparison';
+import { formatCount, formatMoney, formatQuantity } from '@/planning/format';
+import type { QuoteValues } from '@/planning/forms';
+import { moneyIn, quantityIn } from '@/planning/numberRules';
+import { moreOrLess, quoteName } from '@/planning/phrases';
+import { readNumber } from '@/planning/readNumber';
+import type { MaterialEntry, Quote } from '@/planning/records';
+import { formatPer, formatUnitPrice } from '@/planning/unitPrice';
+import { Card } from '../ui/Card';
+import type { Form } from '../ui/form/useField';
+import { Lead, Spread } from '../ui/Spread';
+import { Caption, Span, Text } from '../ui/Text';
+import { PackBar } from './PackBar';
+
+interface OutcomeProps {
+  draft: Quote;
+  material: MaterialEntry;
+  currency: string;
+}
+
+function Outcome({ draft, material, currency }: OutcomeProps) {
+  const { unit } = material;
+  const quotes = [...material.quotes.filter(({ id }) => id !== draft.id), draft];
+  const { needed, options } = compare(material, quotes);
+  const option = options.find(({ quote }) => quote === draft);
+  if (!option) return null;
+  const rival = options.find((other) => other !== option);
+  const gap = option.cost.minus(rival?.cost ?? 0);
+  return (
+    <>
+      <Spread>
+        <Lead>
+          <Caption>For this job</Caption>
+          <Text weight="semibold">
+            {formatCount(option.packs, 'pack')} · {formatQuantity(option.surplus, unit)} surplus
+          </Text>
+        </Lead>
+        <Text size="total" weight="bold">
+          {formatMoney(option.cost, currency)}
+        </Text>
+      </Spread>
+      <PackBar cover={option} needed={needed} isHighlighted />
+      <Caption>
+        {formatUnitPrice(option.unitPrice, (amount) => formatMoney(amount, currency))}{' '}
+        {formatPer(option.unitPrice, unit)}
+        {rival && (
+          <>
+            {' · '}
+            <Span color={gap.gt(0) ? 'warning' : 'accent'}>
+              {gap.eq(0) ? 'the same' : moreOrLess(gap, currency)}
+            </Span>
+            {gap.eq(0) ? ' as ' : ' than '}
+            {quoteName(rival.quote, { quotes, unit }, currency)}
+          </>
+        )}
+      </Caption>
+    </>
+  );
+}
+
+export interface QuotePreviewProps extends Omit<OutcomeProps, 'draft'> {
+  form: Form<QuoteValues>;
+  /** The quote being edited, which is then no rival to itself. */
+  quoteId?: string;
+}
+
+/** What the quote would mean for the job, as it is typed. */
+export function QuotePreview({ form, quoteId = '', material, currency }: QuotePreviewProps) {
+  const [label, sizeText, priceText] = useWatch({
+    control: form.control,
+    name: ['label', 'packSize', 'packPrice'],
+  });
+  const packSize = readNumber(sizeText, quantityIn(material.unit)).value;
+  const packPrice = readNumber(priceText, moneyIn(currency)).value;
+  return (
+    <Card className="min-h-[7.5rem] justify-center gap-1.5">
+      {packSize === undefined || packPrice === undefined ? (
+        <Text size="label" color="muted" className="px-6 text-center">
+          Enter a pack size and price to see what the whole job would cost.
+        </Text>
+      ) : (
+        <Outcome
+          draft={{ id: quoteId, materialId: material.id, label, packSize, packPrice, note: '' }}
+          material={material}
+          currency={currency}
+        />
+      )}
+    </Card>
+  );
+}

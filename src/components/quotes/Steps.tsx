@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import type { Step } from '@/planning/calculation';
+import { RowsCard } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { Caption, Span, Text } from '../ui/Text';
+
+interface StepsProps {
+  steps: readonly Step[];
+  firstNumber: number;
+}
+
+export function Steps({ steps, firstNumber }: StepsProps) {
+  return (
+    <RowsCard>
+      {steps.map(({ title, working, result, note, tip }, index) => (
+        <View key={title} className="gap-2 py-3">
+          <View accessible className="flex-row gap-3">
+            <View className="h-[1.625rem] w-[1.625rem] items-center justify-center rounded-full bg-accent-tint">
+              <Caption weight="bold" color="accent">
+                {firstNumber + index}
+              </Caption>
+            </View>
+            <View className="flex-1 gap-0.5">
+              <Text weight="semibold">{title}</Text>
+              <Text size="heading">
+                {working}{' '}
+                <Span weight="bold" color="accent">
+                  {result}
+                </Span>
+              </Text>
+              <Caption>{note}</Caption>
+            </View>
+          </View>
+          {!!tip && <Notice tone="accent" icon="bulb-outline" text={tip} />}
+        </View>
+      ))}
+    </RowsCard>
+  );
+}

@@ -1,0 +1,14 @@
+import type { Crypto } from './crypto';
+import type { SqlConnection } from './sqlite';
+
+/** Everything the app needs from what it runs on. The entry point hands one to `<App>`. */
+export interface Device {
+  connectDatabase(): Promise<SqlConnection>;
+  crypto: Crypto;
+  /** The ISO 4217 code of the phone's region, if it has one. */
+  regionCurrency(): string | null;
+  /** A light haptic, for a selection. */
+  tick(): void;
+  /** Takes over the system's back key. Returns the function that gives it back. */
+  onBackKey(handler: () => void): () => void;
+}

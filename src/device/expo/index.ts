@@ -1,0 +1,21 @@
+import { selectionAsync } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import { BackHandler } from 'react-native';
+import type { Device } from '../device';
+import { expoCrypto } from './crypto';
+import { connectExpoSqlite } from './sqlite';
+
+export const expoDevice: Device = {
+  connectDatabase: connectExpoSqlite,
+  crypto: expoCrypto,
+  regionCurrency: () => getLocales()[0].currencyCode,
+  // A phone that cannot vibrate has still made the selection.
+  tick: () => void selectionAsync().catch(() => undefined),
+  onBackKey(handler) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handler();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,51 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMotionDuration } from '@/components/ui/useMotionDuration';
+import { CalculationScreen } from '@/screens/CalculationScreen';
+import { MaterialFormScreen } from '@/screens/MaterialFormScreen';
+import { MaterialScreen } from '@/screens/MaterialScreen';
+import { ProjectFormScreen } from '@/screens/ProjectFormScreen';
+import { ProjectScreen } from '@/screens/ProjectScreen';
+import { ProjectsScreen } from '@/screens/ProjectsScreen';
+import { PurchaseScreen } from '@/screens/PurchaseScreen';
+import { PurchasesScreen } from '@/screens/PurchasesScreen';
+import { QuoteFormScreen } from '@/screens/QuoteFormScreen';
+import { palettes, type Palette } from '@/theme/tokens';
+import { usePalette } from '@/theme/usePalette';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const themeOf = (palette: Palette): Theme => ({
+  dark: palette === palettes.dark,
+  fonts: DefaultTheme.fonts,
+  colors: {
+    primary: palette.accent,
+    background: palette.page,
+    card: palette.card,
+    text: palette.ink,
+    border: palette.divider,
+    notification: palette.danger,
+  },
+});
+
+/** `getComponent` leaves a screen's code unloaded until it first opens. */
+export function Navigator() {
+  const palette = usePalette();
+  const animation = useMotionDuration() > 0 ? 'default' : 'none';
+  return (
+    <NavigationContainer theme={themeOf(palette)} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Projects" getComponent={() => ProjectsScreen} />
+        <Stack.Screen name="ProjectForm" getComponent={() => ProjectFormScreen} />
+        <Stack.Screen name="Project" getComponent={() => ProjectScreen} />
+        <Stack.Screen name="MaterialForm" getComponent={() => MaterialFormScreen} />
+        <Stack.Screen name="Material" getComponent={() => MaterialScreen} />
+        <Stack.Screen name="QuoteForm" getComponent={() => QuoteFormScreen} />
+        <Stack.Screen name="Calculation" getComponent={() => CalculationScreen} />
+        <Stack.Screen name="Purchases" getComponent={() => PurchasesScreen} />
+        <Stack.Screen name="Purchase" getComponent={() => PurchaseScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

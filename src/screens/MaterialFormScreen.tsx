@@ -1,0 +1,84 @@
+import { View } from 'react-native';
+import { MaterialFields } from '@/components/materials/MaterialFields';
+import { MaterialPurchases } from '@/components/purchases/MaterialPurchases';
+import { Button } from '@/components/ui/Button';
+import { confirmDelete, inform } from '@/components/ui/sheet/dialogs';
+import { dismissSheet } from '@/components/ui/sheet/sheetStore';
+import { showToast } from '@/components/ui/toast';
+import type { ScreenProps } from '@/navigation/routes';
+import { formatCount } from '@/planning/format';
+import { materialForm, materialValues, type MaterialValues } from '@/planning/forms';
+import { alsoDeletes } from '@/planning/phrases';
+import { findMaterial } from '@/planning/projectPlan';
+import type { MaterialEntry } from '@/planning/records';
+import { purchasesOf } from '@/planning/shopping';
+import { usePlan, useRuntime } from '@/store/hooks';
+import { attempt } from './parts/attempt';
+import { EditorScreen } from './parts/EditorScreen';
+import { useEditor } from './parts/useEditor';
+
+export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialForm'>) {
+  const { projectId, materialId } = route.params;
+  const { actions } = useRuntime();
+  const plan = usePlan(projectId);
+  const saved = findMaterial(plan, materialId)?.material;
+  const purchases = saved ? purchasesOf(plan, saved.id) : [];
+
+  const editor = useEditor({
+    noun: 'Material',
+    initial: materialValues(saved),
+    schemaFor: ({ unit }: MaterialValues) => materialForm(unit),
+    save: (input) => actions.saveMaterial(projectId, input, materialId),
+    onSaved: materialId
+      ? undefined
+      : (id) => navigation.replace('Material', { projectId, materialId: id }),
+  });
+
+  function handleOpenPurchase(batchId: string) {
+    dismissSheet();
+    navigation.navigate('Purchase', { projectId, batchId });
+  }
+
+  const explainBlockedDelete = (material: MaterialEntry) =>
+    inform({
+      title: `${material.name} is in ${formatCount(purchases.length, 'purchase')}`,
+      text: 'Remove its lines there first. Then it can be deleted.',
+      icon: 'warning-outline',
+      tone: 'warning',
+      children: (
+        <View>
+          <MaterialPurchases material={material} batches={purchases} onOpen={handleOpenPurchase} />
+        </View>
+      ),
+    });
+
+  const remove = (material: MaterialEntry) =>
+    attempt('Could not delete the material', async () => {
+      const contents = alsoDeletes({
+        quote: material.quotes.length,
+        photo: material.photos.length,
+      });
+      if (!(await confirmDelete(`Delete ${material.name}?`, contents))) return;
+      await actions.deleteMaterial(material);
+      showToast('Material deleted');
+      editor.leave(() => navigation.popTo('Project', { projectId }));
+    });
+
+  return (
+    <EditorScreen title={materialId ? 'Edit material' : 'New material'} editor={editor}>
+      <MaterialFields
+        form={editor.form}
+        unitInUse={saved?.quotes.length || purchases.length ? saved?.unit : undefined}
+      />
+      {saved && (
+        <Button
+          label="Delete material"
+          icon="trash-outline"
+          variant="danger"
+          onPress={() => (purchases.length > 0 ? explainBlockedDelete(saved) : remove(saved))}
+          className="mt-3"
+        />
+      )}
+    </EditorScreen>
+  );
+}

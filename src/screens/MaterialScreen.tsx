@@ -1,0 +1,76 @@
+import { MaterialNeed } from '@/components/materials/MaterialNeed';
+import { ReadOnlyBanner } from '@/components/projects/ReadOnlyBanner';
+import { MaterialPurchases } from '@/components/purchases/MaterialPurchases';
+import { Button } from '@/components/ui/Button';
+import { Card, RowsCard } from '@/components/ui/Card';
+import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
+import { LongName, ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import type { ScreenProps } from '@/navigation/routes';
+import { isActive } from '@/planning/lifecycle';
+import { purchasesOf } from '@/planning/shopping';
+import { useMaterialPlan, usePlan } from '@/store/hooks';
+import { QuoteComparison } from './parts/QuoteComparison';
+import { useProjectCommands } from './parts/useProjectCommands';
+
+export function MaterialScreen({ route, navigation }: ScreenProps<'Material'>) {
+  const { projectId, materialId } = route.params;
+  const projectPlan = usePlan(projectId);
+  const plan = useMaterialPlan(projectPlan, materialId);
+  const { reopen } = useProjectCommands();
+  const { project } = projectPlan;
+  const { material } = plan;
+  const purchases = purchasesOf(projectPlan, materialId);
+  const canEdit = isActive(project);
+
+  return (
+    <Screen>
+      <ScreenHeader title="Material" name={material.name} onExit={navigation.goBack}>
+        {canEdit && (
+          <TextButton
+            label="Edit"
+            size="row"
+            onPress={() => navigation.navigate('MaterialForm', { projectId, materialId })}
+            className="px-2.5"
+          />
+        )}
+      </ScreenHeader>
+      <ScreenBody>
+        <LongName name={material.name} />
+        <ReadOnlyBanner project={project} onReopen={reopen} />
+        <MaterialNeed plan={plan} />
+        <QuoteComparison project={project} plan={plan} />
+        {purchases.length > 0 && (
+          <Section title="Purchases">
+            <RowsCard>
+              <MaterialPurchases
+                material={material}
+                batches={purchases}
+                onOpen={(batchId) => navigation.navigate('Purchase', { projectId, batchId })}
+              />
+            </RowsCard>
+          </Section>
+        )}
+        {!!material.notes && (
+          <Section title="Notes">
+            <Card>
+              <Text selectable>{material.notes}</Text>
+            </Card>
+          </Section>
+        )}
+      </ScreenBody>
+      {canEdit && (
+        <ScreenFooter>
+          <Button
+            label="Add quote"
+            icon="add"
+            onPress={() => navigation.navigate('QuoteForm', { projectId, materialId })}
+            className="grow"
+          />
+        </ScreenFooter>
+      )}
+    </Screen>
+  );
+}

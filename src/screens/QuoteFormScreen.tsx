@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { QuoteFields } from '@/components/quotes/QuoteFields';
+import type { ScreenProps } from '@/navigation/routes';
+import { quoteForm, quoteValues } from '@/planning/forms';
+import { storesOf } from '@/planning/shopping';
+import { useMaterialPlan, usePlan, useRuntime } from '@/store/hooks';
+import { EditorScreen } from './parts/EditorScreen';
+import { useEditor } from './parts/useEditor';
+
+interface QuoteEditorProps extends Pick<ScreenProps<'QuoteForm'>, 'route'> {
+  onAddAnother: () => void;
+}
+
+function QuoteEditor({ route, onAddAnother }: QuoteEditorProps) {
+  const { projectId, materialId, quoteId } = route.params;
+  const { actions } = useRuntime();
+  const plan = usePlan(projectId);
+  const { material } = useMaterialPlan(plan, materialId);
+  const currency = plan.project.currencyCode;
+
+  const editor = useEditor({
+    noun: 'Quote',
+    initial: quoteValues(material.quotes.find(({ id }) => id === quoteId)),
+    schemaFor: () => quoteForm(material.unit, currency),
+    save: (input) => actions.saveQuote(material, input, quoteId),
+  });
+
+  return (
+    <EditorScreen
+      title={quoteId ? 'Edit quote' : 'New quote'}
+      editor={editor}
+      onSaveAndAddAnother={quoteId ? undefined : () => editor.saveThen(onAddAnother)}
+    >
+      <QuoteFields
+        form={editor.form}
+        material={material}
+        currency={currency}
+        quoteId={quoteId}
+        stores={storesOf(plan)}
+      />
+    </EditorScreen>
+  );
+}
+
+export function QuoteFormScreen({ route }: ScreenProps<'QuoteForm'>) {
+  // Each further quote gets a fresh editor.
+  const [round, setRound] = useState(0);
+  return <QuoteEditor key={round} route={route} onAddAnother={() => setRound(round + 1)} />;
+}

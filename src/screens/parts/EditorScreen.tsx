@@ -1,0 +1,88 @@
+import { useState, type PropsWithChildren } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { Pressable, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Announced } from '@/components/ui/Announced';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Screen, ScreenFooter } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useStack } from '@/navigation/routes';
+import type { Editor } from './useEditor';
+
+/** Under a focused field, for its message. */
+const FIELD_CLEARANCE = 56;
+
+interface SaveButtonsProps<Values extends FieldValues> {
+  editor: Editor<Values>;
+  onSaveAndAddAnother?: () => void;
+}
+
+function SaveButtons<Values extends FieldValues>({
+  editor: { form },
+  onSaveAndAddAnother,
+}: SaveButtonsProps<Values>) {
+  const { isValid } = useFormState({ control: form.control });
+  return (
+    <View className="w-full flex-row flex-wrap gap-2.5">
+      {onSaveAndAddAnother && (
+        <Button
+          label="Save and add another"
+          variant="tint"
+          disabled={!isValid}
+          onPress={onSaveAndAddAnother}
+          className="grow"
+        />
+      )}
+      <Button label="Save" disabled={!isValid} onPress={form.submit} className="grow" />
+      {/* A tap on a disabled Save shows what is missing. */}
+      {!isValid && (
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={form.submit}
+          className="absolute inset-0"
+        />
+      )}
+    </View>
+  );
+}
+
+interface EditorScreenProps<Values extends FieldValues>
+  extends SaveButtonsProps<Values>, PropsWithChildren {
+  title: string;
+}
+
+/** The frame of every form, with Save above the keyboard. */
+export function EditorScreen<Values extends FieldValues>({
+  title,
+  editor,
+  onSaveAndAddAnother,
+  children,
+}: EditorScreenProps<Values>) {
+  const navigation = useStack();
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <Screen>
+      <ScreenHeader title={title} exit="Close" onExit={navigation.goBack} />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight - bottom + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View className="gap-3 px-4 pb-6 pt-1">{children}</View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <ScreenFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          {!!editor.failure && (
+            <Announced message={editor.failure} className="w-full">
+              <Notice tone="danger" icon="alert-circle" title="Not saved" text={editor.failure} />
+            </Announced>
+          )}
+          <SaveButtons editor={editor} onSaveAndAddAnother={onSaveAndAddAnother} />
+        </ScreenFooter>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}

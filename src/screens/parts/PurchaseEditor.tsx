@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { PurchaseFields } from '@/components/purchases/PurchaseFields';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/form/TextField';
+import { confirmDelete } from '@/components/ui/sheet/dialogs';
+import { showToast } from '@/components/ui/toast';
+import { useStack } from '@/navigation/routes';
+import { batchForm, batchValues } from '@/planning/forms';
+import { alsoDeletes } from '@/planning/phrases';
+import type { ProjectPlan } from '@/planning/projectPlan';
+import type { BatchEntry } from '@/planning/records';
+import { useRuntime } from '@/store/hooks';
+import { attempt } from './attempt';
+import { EditorScreen } from './EditorScreen';
+import { useEditor } from './useEditor';
+
+interface PurchaseEditorProps {
+  plan: ProjectPlan;
+  batch: BatchEntry | undefined;
+}
+
+export function PurchaseEditor(props: PurchaseEditorProps) {
+  // Kept as they were on opening: once saved, the plan would count the lines a second time.
+  const [{ plan, batch }] = useState(props);
+  const { id: projectId, currencyCode } = plan.project;
+  const { actions } = useRuntime();
+  const navigation = useStack();
+
+  const editor = useEditor({
+    noun: 'Purchase',
+    initial: batchValues(batch),
+    schemaFor: () => batchForm(currencyCode),
+    save: (input) => actions.saveBatch(projectId, input, batch?.id),
+  });
+
+  const remove = (saved: BatchEntry) =>
+    attempt('Could not delete the purchase', async () => {
+      const contents = alsoDeletes({ line: saved.lines.length, receipt: saved.photos.length });
+      if (
+        !(await confirmDelete(
+          'Delete this purchase?',
+          `It will no longer count as bought or paid. ${contents}`,
+        ))
+      )
+        return;
+      await actions.deleteBatch(saved);
+      showToast('Purchase deleted');
+      editor.leave(navigation.goBack);
+    });
+
+  return (
+    <EditorScreen title={batch ? 'Edit purchase' : 'Record purchase'} editor={editor}>
+      <PurchaseFields form={editor.form} plan={plan} batch={batch} />
+      <TextField form={editor.form} name="note" label="Note" placeholder="Optional" multiline />
+      {batch && (
+        <Button
+          label="Delete purchase"
+          icon="trash-outline"
+          variant="danger"
+          onPress={() => remove(batch)}
+          className="mt-3"
+        />
+      )}
+    </EditorScreen>
+  );
+}

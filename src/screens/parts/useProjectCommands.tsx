@@ -1,0 +1,107 @@
+import { ShortageList } from '@/components/projects/ShortageList';
+import { confirm, confirmDelete } from '@/components/ui/sheet/dialogs';
+import { showMenu, type MenuItem } from '@/components/ui/sheet/menu';
+import { showToast } from '@/components/ui/toast';
+import { useStack } from '@/navigation/routes';
+import { formatCount } from '@/planning/format';
+import { allows, type Transition } from '@/planning/lifecycle';
+import { alsoDeletes } from '@/planning/phrases';
+import type { ProjectPlan } from '@/planning/projectPlan';
+import type { Project } from '@/planning/records';
+import { useRuntime } from '@/store/hooks';
+import { attempt } from './attempt';
+
+const DONE: Record<Transition, string> = {
+  complete: 'completed',
+  archive: 'archived',
+  reopen: 'reopened',
+};
+
+function confirmComplete({ shortages }: ProjectPlan) {
+  const question = {
+    action: 'Complete',
+    text: 'The project moves to Archived, and is read-only until you reopen it.',
+  };
+  if (shortages.length === 0)
+    return confirm({ ...question, title: 'Complete this project?', icon: 'checkmark-done' });
+  return confirm({
+    ...question,
+    title: `Complete with ${formatCount(shortages.length, 'shortage')}?`,
+    icon: 'warning-outline',
+    tone: 'warning',
+    children: <ShortageList shortages={shortages} />,
+  });
+}
+
+function confirmDeleteProject({ project, materials, batches }: ProjectPlan) {
+  const entries = materials.map(({ material }) => material);
+  const contents = alsoDeletes({
+    material: entries.length,
+    quote: entries.flatMap(({ quotes }) => quotes).length,
+    purchase: batches.length,
+    photo: [...entries, ...batches].flatMap(({ photos }) => photos).length,
+  });
+  return confirmDelete(`Delete ${project.name}?`, contents);
+}
+
+/** What can be done to a project, from its row and from inside it. */
+export function useProjectCommands() {
+  const { actions } = useRuntime();
+  const navigation = useStack();
+
+  const move = ({ id }: Project, transition: Transition) =>
+    attempt(`Could not ${transition} the project`, async () => {
+      await actions.moveProject(id, transition);
+      showToast(`Project ${DONE[transition]}`);
+    });
+
+  const open = ({ id }: Project) =>
+    attempt('Could not open the project', async () => {
+      await actions.loadProject(id);
+      navigation.navigate('Project', { projectId: id });
+    });
+
+  const copy = ({ id }: Project) =>
+    attempt('Could not copy the project', async () => {
+      const projectId = await actions.copyProject(id);
+      showToast('Project copied');
+      navigation.reset({
+        routes: [{ name: 'Projects' }, { name: 'Project', params: { projectId } }],
+      });
+    });
+
+  const remove = (plan: ProjectPlan) =>
+    attempt('Could not delete the project', async () => {
+      if (!(await confirmDeleteProject(plan))) return;
+      await actions.deleteProject(plan.project.id);
+      showToast('Project deleted');
+      navigation.popTo('Projects');
+    });
+
+  async function complete(plan: ProjectPlan) {
+    if (await confirmComplete(plan)) await move(plan.project, 'complete');
+  }
+
+  const reopen = (project: Project) => move(project, 'reopen');
+
+  function showProjectMenu(plan: ProjectPlan, first: (MenuItem | false)[]) {
+    const { project } = plan;
+    showMenu(project.name, [
+      ...first,
+      allows(project.status, 'reopen') && {
+        label: 'Reopen',
+        icon: 'lock-open-outline',
+        onPress: () => reopen(project),
+      },
+      { label: 'Copy', icon: 'copy-outline', onPress: () => copy(project) },
+      allows(project.status, 'archive') && {
+        label: 'Archive',
+        icon: 'archive-outline',
+        onPress: () => move(project, 'archive'),
+      },
+      { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => remove(plan) },
+    ]);
+  }
+
+  return { open, complete, reopen, showProjectMenu };
+}

@@ -1,0 +1,55 @@
+import { confirmDelete } from '@/components/ui/sheet/dialogs';
+import { showMenu } from '@/components/ui/sheet/menu';
+import { showToast } from '@/components/ui/toast';
+import { useStack } from '@/navigation/routes';
+import { quoteName } from '@/planning/phrases';
+import type { MaterialEntry, Quote } from '@/planning/records';
+import { useRuntime } from '@/store/hooks';
+import { attempt } from './attempt';
+
+/** What can be done to the quotes of a material. */
+export function useQuoteCommands(material: MaterialEntry, currency: string) {
+  const { actions, device } = useRuntime();
+  const navigation = useStack();
+  const { projectId, id: materialId, selectedQuoteId } = material;
+
+  function select(quoteId: string | null) {
+    if (quoteId === selectedQuoteId) return;
+    device.tick();
+    void attempt('Could not change the selection', () => actions.selectQuote(material, quoteId));
+  }
+
+  function showQuoteMenu(quote: Quote) {
+    const name = quoteName(quote, material, currency);
+    const isSelected = quote.id === selectedQuoteId;
+    const remove = () =>
+      attempt('Could not delete the quote', async () => {
+        const effect = isSelected ? `${material.name} will no longer be planned. ` : '';
+        if (
+          !(await confirmDelete(
+            `Delete ${name}?`,
+            `${effect}Packs bought with this quote stay bought.`,
+          ))
+        )
+          return;
+        await actions.deleteQuote(material, quote.id);
+        showToast('Quote deleted');
+      });
+    showMenu(name, [
+      {
+        label: 'Edit',
+        icon: 'create-outline',
+        onPress: () =>
+          navigation.navigate('QuoteForm', { projectId, materialId, quoteId: quote.id }),
+      },
+      isSelected && {
+        label: 'Clear selection',
+        icon: 'close-circle-outline',
+        onPress: () => select(null),
+      },
+      { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: remove },
+    ]);
+  }
+
+  return { select, showQuoteMenu };
+}

@@ -1,0 +1,145 @@
+import type { Database, Transaction } from '@/db/database';
+import { deleteBatch, readBatches, saveBatch } from '@/db/services/batches';
+import {
+  changeMaterialPhotos,
+  deleteMaterial,
+  readMaterials,
+  saveMaterial,
+} from '@/db/services/materials';
+import {
+  copyProject,
+  createProject,
+  deleteProject,
+  moveProject,
+  readProject,
+  readProjectEntry,
+  updateProject,
+} from '@/db/services/projects';
+import { deleteQuote, saveQuote, selectQuote } from '@/db/services/quotes';
+import type { Transition } from '@/planning/lifecycle';
+import { withRecord } from '@/planning/lists';
+import type {
+  Batch,
+  BatchInput,
+  Material,
+  MaterialInput,
+  Photo,
+  ProjectInput,
+  QuoteInput,
+} from '@/planning/records';
+import {
+  withEntry,
+  withoutProject,
+  withPatch,
+  type Patch,
+  type ProjectStore,
+} from './projectStore';
+
+export type Actions = ReturnType<typeof createActions>;
+
+type Write<Result> = (tx: Transaction) => Promise<Result>;
+
+async function materialPatch(tx: Transaction, projectId: string, id: string): Promise<Patch> {
+  const [material] = await readMaterials(tx, projectId, id);
+  return ({ materials }) => ({ materials: withRecord(materials, id, material) });
+}
+
+async function batchPatch(tx: Transaction, projectId: string, id: string): Promise<Patch> {
+  const [batch] = await readBatches(tx, projectId, id);
+  return ({ batches }) => ({ batches: withRecord(batches, id, batch) });
+}
+
+/**
+ * Everything that screens can do to stored data. Each action reads back only what it changed, and
+ * inside its own transaction, so the store never differs from the database.
+ *
+ * @param sweep Called after each action that may leave a photo file unused.
+ */
+export function createActions(database: Database, store: ProjectStore, sweep: () => void) {
+  async function change<Result>(
+    projectId: string,
+    write: Write<Result>,
+    readBack?: (tx: Transaction, result: Result) => Promise<Patch>,
+  ): Promise<Result> {
+    const { result, project, patch } = await database.write(async (tx) => {
+      const result = await write(tx);
+      return {
+        result,
+        project: await readProject(tx, projectId),
+        patch: await readBack?.(tx, result),
+      };
+    });
+    store.setState((state) => withPatch(state, project, patch));
+    return result;
+  }
+
+  const changeMaterial = <Result>({ projectId, id }: Material, write: Write<Result>) =>
+    change(projectId, write, (tx) => materialPatch(tx, projectId, id));
+
+  async function addProject(write: Write<string>): Promise<string> {
+    const entry = await database.write(async (tx) => readProjectEntry(tx, await write(tx)));
+    store.setState((state) => withEntry(state, entry));
+    return entry.project.id;
+  }
+
+  return {
+    async loadProject(id: string) {
+      if (store.getState().plans.has(id)) return;
+      const entry = await database.read((reader) => readProjectEntry(reader, id));
+      store.setState((state) => withEntry(state, entry));
+    },
+    async saveProject(input: ProjectInput, id?: string) {
+      if (id === undefined) return addProject((tx) => createProject(tx, input));
+      await change(id, (tx) => updateProject(tx, id, input));
+      return id;
+    },
+    copyProject: (id: string) => addProject((tx) => copyProject(tx, id)),
+    moveProject: (id: string, transition: Transition) =>
+      change(id, (tx) => moveProject(tx, id, transition)),
+    async deleteProject(id: string) {
+      await database.write((tx) => deleteProject(tx, id));
+      store.setState((state) => withoutProject(state, id));
+      sweep();
+    },
+
+    saveMaterial: (projectId: string, input: MaterialInput, id?: string) =>
+      change(
+        projectId,
+        (tx) => saveMaterial(tx, projectId, input, id),
+        (tx, savedId) => materialPatch(tx, projectId, savedId),
+      ).finally(sweep),
+    changePhotos: (material: Material, update: (photos: Photo[]) => Photo[]) =>
+      changeMaterial(material, (tx) =>
+        changeMaterialPhotos(tx, material.projectId, material.id, update),
+      ).finally(sweep),
+    deleteMaterial: (material: Material) =>
+      changeMaterial(material, (tx) => deleteMaterial(tx, material.projectId, material.id)).finally(
+        sweep,
+      ),
+
+    saveQuote: (material: Material, input: QuoteInput, id?: string) =>
+      changeMaterial(material, (tx) => saveQuote(tx, material, input, id)),
+    selectQuote: (material: Material, id: string | null) =>
+      changeMaterial(material, (tx) => selectQuote(tx, material, id)),
+    deleteQuote: (material: Material, id: string) =>
+      change(
+        material.projectId,
+        (tx) => deleteQuote(tx, material, id),
+        // Lines of any purchase may have used the quote.
+        (tx) => readProjectEntry(tx, material.projectId).then((entry) => () => entry),
+      ),
+
+    saveBatch: (projectId: string, input: BatchInput, id?: string) =>
+      change(
+        projectId,
+        (tx) => saveBatch(tx, projectId, input, id),
+        (tx, savedId) => batchPatch(tx, projectId, savedId),
+      ).finally(sweep),
+    deleteBatch: ({ projectId, id }: Batch) =>
+      change(
+        projectId,
+        (tx) => deleteBatch(tx, projectId, id),
+        (tx) => batchPatch(tx, projectId, id),
+      ).finally(sweep),
+  };
+}

@@ -1,0 +1,55 @@
+import { createContext, use, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import type { MaterialPlan } from '@/planning/materialPlan';
+import { findMaterial, type ProjectPlan } from '@/planning/projectPlan';
+import type { Project } from '@/planning/records';
+import type { Runtime } from './runtime';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('A screen was drawn before start-up had ended');
+  return runtime;
+}
+
+/** In order of entry. */
+export function useProjects(): Project[] {
+  return useStore(useRuntime().store, (state) => state.projects);
+}
+
+export function useLoadedPlan(projectId: string | undefined): ProjectPlan | undefined {
+  return useStore(useRuntime().store, (state) =>
+    projectId ? state.plans.get(projectId) : undefined,
+  );
+}
+
+/** Reads the project's contents if nothing has yet. Undefined until they are there. */
+export function useLazyPlan(projectId: string): ProjectPlan | undefined {
+  const { actions } = useRuntime();
+  const plan = useLoadedPlan(projectId);
+  const isMissing = plan === undefined;
+  useEffect(() => {
+    // Opening the project tries again, and says why if that fails too.
+    if (isMissing) actions.loadProject(projectId).catch(() => undefined);
+  }, [actions, projectId, isMissing]);
+  return plan;
+}
+
+/** Keeps a deleted record on its screen while that screen slides away. */
+function useLastKnown<T>(value: T | undefined): T {
+  const [last, setLast] = useState(value);
+  if (value !== undefined && value !== last) setLast(value);
+  const known = value ?? last;
+  if (known === undefined) throw new Error('A screen was opened on a record that is not loaded');
+  return known;
+}
+
+/** For the screens inside a project, which open only after `loadProject`. */
+export function usePlan(projectId: string): ProjectPlan {
+  return useLastKnown(useLoadedPlan(projectId));
+}
+
+export function useMaterialPlan(plan: ProjectPlan, materialId: string): MaterialPlan {
+  return useLastKnown(findMaterial(plan, materialId));
+}
