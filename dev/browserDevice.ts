@@ -3,9 +3,10 @@ import { expoCrypto } from '@/device/expo/crypto';
 import { connectExpoSqlite } from '@/device/expo/sqlite';
 import { claimDatabase } from './standIns/claimDatabase';
 import { onEscapeKey } from './standIns/escapeKey';
+import { browserFiles } from './standIns/files';
+import { browserPhotoSource } from './standIns/photoSource';
 import { regionCurrency } from './standIns/region';
-
-const switches = new URLSearchParams(location.search);
+import { switches } from './switches';
 
 /** The phone's own implementations where they work in a browser, and stand-ins for the rest. */
 export const browserDevice: Device = {
@@ -19,6 +20,8 @@ export const browserDevice: Device = {
     return connection;
   },
   crypto: expoCrypto,
+  files: browserFiles,
+  photoSource: browserPhotoSource,
   regionCurrency,
   tick: () => undefined,
   onBackKey: onEscapeKey,

@@ -1,10 +1,14 @@
 import type { Crypto } from './crypto';
+import type { Files } from './files';
+import type { PhotoSource } from './photos';
 import type { SqlConnection } from './sqlite';
 
 /** Everything the app needs from what it runs on. The entry point hands one to `<App>`. */
 export interface Device {
   connectDatabase(): Promise<SqlConnection>;
   crypto: Crypto;
+  files: Files;
+  photoSource: PhotoSource;
   /** The ISO 4217 code of the phone's region, if it has one. */
   regionCurrency(): string | null;
   /** A light haptic, for a selection. */

@@ -10,6 +10,8 @@ import { ProjectsScreen } from '@/screens/ProjectsScreen';
 import { PurchaseScreen } from '@/screens/PurchaseScreen';
 import { PurchasesScreen } from '@/screens/PurchasesScreen';
 import { QuoteFormScreen } from '@/screens/QuoteFormScreen';
+import { ViewerScreen } from '@/screens/ViewerScreen';
+import { useRuntime } from '@/store/hooks';
 import { palettes, type Palette } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import type { Routes } from './routes';
@@ -31,10 +33,15 @@ const themeOf = (palette: Palette): Theme => ({
 
 /** `getComponent` leaves a screen's code unloaded until it first opens. */
 export function Navigator() {
+  const { draft } = useRuntime();
   const palette = usePalette();
   const animation = useMotionDuration() > 0 ? 'default' : 'none';
   return (
-    <NavigationContainer theme={themeOf(palette)} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={themeOf(palette)}
+      initialState={draft ? { routes: draft.routes } : undefined}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Projects" getComponent={() => ProjectsScreen} />
         <Stack.Screen name="ProjectForm" getComponent={() => ProjectFormScreen} />
@@ -45,6 +52,11 @@ export function Navigator() {
         <Stack.Screen name="Calculation" getComponent={() => CalculationScreen} />
         <Stack.Screen name="Purchases" getComponent={() => PurchasesScreen} />
         <Stack.Screen name="Purchase" getComponent={() => PurchaseScreen} />
+        <Stack.Screen
+          name="Viewer"
+          getComponent={() => ViewerScreen}
+          options={{ gestureEnabled: false }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

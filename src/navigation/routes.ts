@@ -3,18 +3,23 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { BatchValues, MaterialValues } from '@/planning/forms';
+
+/** Set on the screen that was adding a photo when Android ended the app. */
+type Resumable<Values> = { resumed?: { values?: Values } };
 
 /** A form with no id for its record makes a new one. */
 export type Routes = {
   Projects: undefined;
   ProjectForm: { projectId?: string };
   Project: { projectId: string };
-  MaterialForm: { projectId: string; materialId?: string };
-  Material: { projectId: string; materialId: string };
+  MaterialForm: { projectId: string; materialId?: string } & Resumable<MaterialValues>;
+  Material: { projectId: string; materialId: string } & Resumable<never>;
   QuoteForm: { projectId: string; materialId: string; quoteId?: string };
   Calculation: { projectId: string; materialId: string; quoteId: string };
   Purchases: { projectId: string };
-  Purchase: { projectId: string; batchId?: string };
+  Purchase: { projectId: string; batchId?: string } & Resumable<BatchValues>;
+  Viewer: { index: number };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

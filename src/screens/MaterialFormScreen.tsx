@@ -15,10 +15,11 @@ import { purchasesOf } from '@/planning/shopping';
 import { usePlan, useRuntime } from '@/store/hooks';
 import { attempt } from './parts/attempt';
 import { EditorScreen } from './parts/EditorScreen';
+import { FormPhotoTray } from './parts/FormPhotoTray';
 import { useEditor } from './parts/useEditor';
 
 export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialForm'>) {
-  const { projectId, materialId } = route.params;
+  const { projectId, materialId, resumed } = route.params;
   const { actions } = useRuntime();
   const plan = usePlan(projectId);
   const saved = findMaterial(plan, materialId)?.material;
@@ -27,6 +28,7 @@ export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialF
   const editor = useEditor({
     noun: 'Material',
     initial: materialValues(saved),
+    resumed: resumed?.values,
     schemaFor: ({ unit }: MaterialValues) => materialForm(unit),
     save: (input) => actions.saveMaterial(projectId, input, materialId),
     onSaved: materialId
@@ -70,6 +72,7 @@ export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialF
         form={editor.form}
         unitInUse={saved?.quotes.length || purchases.length ? saved?.unit : undefined}
       />
+      <FormPhotoTray form={editor.form} noun="photo" />
       {saved && (
         <Button
           label="Delete material"

@@ -11,7 +11,8 @@ import { TextButton } from '@/components/ui/TextButton';
 import type { ScreenProps } from '@/navigation/routes';
 import { isActive } from '@/planning/lifecycle';
 import { purchasesOf } from '@/planning/shopping';
-import { useMaterialPlan, usePlan } from '@/store/hooks';
+import { useMaterialPlan, usePlan, useRuntime } from '@/store/hooks';
+import { PhotoTray } from './parts/PhotoTray';
 import { QuoteComparison } from './parts/QuoteComparison';
 import { useProjectCommands } from './parts/useProjectCommands';
 
@@ -19,6 +20,7 @@ export function MaterialScreen({ route, navigation }: ScreenProps<'Material'>) {
   const { projectId, materialId } = route.params;
   const projectPlan = usePlan(projectId);
   const plan = useMaterialPlan(projectPlan, materialId);
+  const { actions } = useRuntime();
   const { reopen } = useProjectCommands();
   const { project } = projectPlan;
   const { material } = plan;
@@ -53,6 +55,11 @@ export function MaterialScreen({ route, navigation }: ScreenProps<'Material'>) {
             </RowsCard>
           </Section>
         )}
+        <PhotoTray
+          noun="photo"
+          photos={material.photos}
+          onChange={canEdit ? (update) => actions.changePhotos(material, update) : undefined}
+        />
         {!!material.notes && (
           <Section title="Notes">
             <Card>

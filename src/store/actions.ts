@@ -53,7 +53,7 @@ async function batchPatch(tx: Transaction, projectId: string, id: string): Promi
  * Everything that screens can do to stored data. Each action reads back only what it changed, and
  * inside its own transaction, so the store never differs from the database.
  *
- * @param sweep Called after each action that may leave a photo file unused.
+ * @param sweep Called after each delete that may leave a photo file unused. Forms sweep as they close.
  */
 export function createActions(database: Database, store: ProjectStore, sweep: () => void) {
   async function change<Result>(
@@ -107,7 +107,7 @@ export function createActions(database: Database, store: ProjectStore, sweep: ()
         projectId,
         (tx) => saveMaterial(tx, projectId, input, id),
         (tx, savedId) => materialPatch(tx, projectId, savedId),
-      ).finally(sweep),
+      ),
     changePhotos: (material: Material, update: (photos: Photo[]) => Photo[]) =>
       changeMaterial(material, (tx) =>
         changeMaterialPhotos(tx, material.projectId, material.id, update),
@@ -134,7 +134,7 @@ export function createActions(database: Database, store: ProjectStore, sweep: ()
         projectId,
         (tx) => saveBatch(tx, projectId, input, id),
         (tx, savedId) => batchPatch(tx, projectId, savedId),
-      ).finally(sweep),
+      ),
     deleteBatch: ({ projectId, id }: Batch) =>
       change(
         projectId,

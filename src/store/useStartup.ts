@@ -2,6 +2,9 @@ import { useEffect, useState } from 'react';
 import type { Device } from '@/device/device';
 import { startRuntime, type Runtime } from './runtime';
 
+/** By then the first screen has been drawn. */
+const TIDY_AFTER_MS = 3000;
+
 export type Startup =
   | { status: 'starting' }
   | { status: 'ready'; runtime: Runtime }
@@ -19,6 +22,13 @@ export function useStartup(device: Device): Startup {
         setStartup({ status: 'failed', error, retry: () => setStartup({ status: 'starting' }) }),
     );
   }, [device, isStarting]);
+
+  const runtime = startup.status === 'ready' ? startup.runtime : null;
+  useEffect(() => {
+    if (!runtime) return;
+    const timer = setTimeout(runtime.tidy, TIDY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [runtime]);
 
   return startup;
 }

@@ -9,6 +9,7 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   size?: number;
+  disabled?: boolean;
   className?: string;
 }
 
@@ -18,14 +19,16 @@ export function IconButton({
   onPress,
   color,
   size = 22,
+  disabled,
   className = '',
 }: IconButtonProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      disabled={disabled}
       onPress={() => onPress()}
-      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${className}`}
+      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${disabled ? 'opacity-30' : 'opacity-100'} ${className}`}
     >
       <Icon name={icon} size={size} color={color} />
     </Pressable>

@@ -3,11 +3,14 @@ import { ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The page. It keeps its children clear of the status bar, the home bar and any notch. */
-export function Screen({ children }: PropsWithChildren) {
+export function Screen({
+  className = 'bg-page',
+  children,
+}: Pick<ViewProps, 'className' | 'children'>) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <View
-      className="flex-1 bg-page"
+      className={`flex-1 ${className}`}
       style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
     >
       {children}

@@ -35,15 +35,13 @@ export async function readProjectEntry(reader: Reader, id: string): Promise<Proj
 
 export async function createProject(tx: Transaction, input: ProjectInput): Promise<string> {
   const id = tx.newId();
-  await tx.db
-    .insert(projects)
-    .values({
-      ...checked(projectFields, input),
-      id,
-      status: 'planning',
-      createdAt: tx.now,
-      updatedAt: tx.now,
-    });
+  await tx.db.insert(projects).values({
+    ...checked(projectFields, input),
+    id,
+    status: 'planning',
+    createdAt: tx.now,
+    updatedAt: tx.now,
+  });
   return id;
 }
 

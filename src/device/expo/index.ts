@@ -1,13 +1,18 @@
+import { File } from 'expo-file-system';
 import { selectionAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { BackHandler } from 'react-native';
 import type { Device } from '../device';
 import { expoCrypto } from './crypto';
+import { expoFiles, removeFile } from './files';
+import { createExpoPhotoSource } from './photos';
 import { connectExpoSqlite } from './sqlite';
 
 export const expoDevice: Device = {
   connectDatabase: connectExpoSqlite,
   crypto: expoCrypto,
+  files: expoFiles,
+  photoSource: createExpoPhotoSource((uri) => removeFile(new File(uri))),
   regionCurrency: () => getLocales()[0].currencyCode,
   // A phone that cannot vibrate has still made the selection.
   tick: () => void selectionAsync().catch(() => undefined),

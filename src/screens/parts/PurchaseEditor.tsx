@@ -5,23 +5,25 @@ import { TextField } from '@/components/ui/form/TextField';
 import { confirmDelete } from '@/components/ui/sheet/dialogs';
 import { showToast } from '@/components/ui/toast';
 import { useStack } from '@/navigation/routes';
-import { batchForm, batchValues } from '@/planning/forms';
+import { batchForm, batchValues, type BatchValues } from '@/planning/forms';
 import { alsoDeletes } from '@/planning/phrases';
 import type { ProjectPlan } from '@/planning/projectPlan';
 import type { BatchEntry } from '@/planning/records';
 import { useRuntime } from '@/store/hooks';
 import { attempt } from './attempt';
 import { EditorScreen } from './EditorScreen';
+import { FormPhotoTray } from './FormPhotoTray';
 import { useEditor } from './useEditor';
 
 interface PurchaseEditorProps {
   plan: ProjectPlan;
   batch: BatchEntry | undefined;
+  resumed: BatchValues | undefined;
 }
 
 export function PurchaseEditor(props: PurchaseEditorProps) {
   // Kept as they were on opening: once saved, the plan would count the lines a second time.
-  const [{ plan, batch }] = useState(props);
+  const [{ plan, batch, resumed }] = useState(props);
   const { id: projectId, currencyCode } = plan.project;
   const { actions } = useRuntime();
   const navigation = useStack();
@@ -29,6 +31,7 @@ export function PurchaseEditor(props: PurchaseEditorProps) {
   const editor = useEditor({
     noun: 'Purchase',
     initial: batchValues(batch),
+    resumed,
     schemaFor: () => batchForm(currencyCode),
     save: (input) => actions.saveBatch(projectId, input, batch?.id),
   });
@@ -51,6 +54,7 @@ export function PurchaseEditor(props: PurchaseEditorProps) {
   return (
     <EditorScreen title={batch ? 'Edit purchase' : 'Record purchase'} editor={editor}>
       <PurchaseFields form={editor.form} plan={plan} batch={batch} />
+      <FormPhotoTray form={editor.form} noun="receipt" />
       <TextField form={editor.form} name="note" label="Note" placeholder="Optional" multiline />
       {batch && (
         <Button

@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useFormState, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { ZodMiniType } from 'zod/mini';
 import type { Form } from '@/components/ui/form/useField';
@@ -8,11 +8,14 @@ import { confirm } from '@/components/ui/sheet/dialogs';
 import { showToast } from '@/components/ui/toast';
 import { explain } from '@/device/failures';
 import { useStack } from '@/navigation/routes';
+import { useRuntime } from '@/store/hooks';
 
 interface EditorOptions<Values, Input, Saved> {
   /** What the form edits, as a toast names it. */
   noun: string;
   initial: DefaultValues<Values>;
+  /** What had been typed when Android ended the app. */
+  resumed?: Values;
   /** One field may decide how another is read: a currency, the budget. */
   schemaFor: (values: Values) => ZodMiniType<Input, Values>;
   save: (input: Input) => Promise<Saved>;
@@ -43,16 +46,25 @@ const confirmDiscard = () =>
 export function useEditor<Values extends FieldValues, Input, Saved>(
   options: EditorOptions<Values, Input, Saved>,
 ): Editor<Values> {
-  const { noun, initial, schemaFor, save, onSaved } = options;
+  const { noun, initial, resumed, schemaFor, save, onSaved } = options;
   const navigation = useStack();
+  const { intake } = useRuntime();
   const phase = useRef<'editing' | 'saving' | 'leaving'>('editing');
   const [failure, setFailure] = useState<string | null>(null);
-  const { control, getValues, setValue, setFocus, handleSubmit } = useForm<Values, unknown, Input>({
+  const { control, getValues, setValue, setFocus, handleSubmit, reset } = useForm<
+    Values,
+    unknown,
+    Input
+  >({
     mode: 'all',
     defaultValues: initial,
     resolver: (values, ...rest) => standardSchemaResolver(schemaFor(values))(values, ...rest),
   });
   const { isDirty } = useFormState({ control });
+
+  useEffect(() => {
+    if (resumed) reset(resumed, { keepDefaultValues: true });
+  }, [resumed, reset]);
 
   usePreventRemove(isDirty, async ({ data }) => {
     if (phase.current === 'saving') return;
@@ -72,7 +84,10 @@ export function useEditor<Values extends FieldValues, Input, Saved>(
       showToast(`${noun} saved`);
       leave(() => next(saved));
     });
-    void submit()
+    // A photo that is still being prepared belongs in this save.
+    void intake
+      .settled()
+      .then(() => submit())
       .catch((error) => setFailure(explain(error)))
       .then(() => {
         if (phase.current === 'saving') phase.current = 'editing';

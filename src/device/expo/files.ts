@@ -1,0 +1,66 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import type { Files, Folder } from '../files';
+
+/** Writing blocks the app, so it goes in pieces of this many bytes. */
+const WRITE_PIECE = 1 << 20;
+
+export function removeFile(file: File): void {
+  if (file.exists) file.delete();
+}
+
+function folder(root: 'document' | 'cache', folderName: string): Folder {
+  const directory = () => new Directory(Paths[root], folderName);
+  const file = (name: string) => new File(directory(), name);
+
+  function fileToWrite(name: string) {
+    directory().create({ idempotent: true, intermediates: true });
+    return file(name);
+  }
+
+  return {
+    list: async () =>
+      directory().exists
+        ? directory()
+            .list()
+            .map(({ name }) => name)
+        : [],
+    size: async (name) => (file(name).exists ? file(name).size : null),
+    uri: async (name) => file(name).uri,
+    readBytes: (name) => file(name).bytes(),
+    readBase64: (name) => file(name).base64(),
+    readText: (name) => file(name).text(),
+    write: async (name, content, encoding) => fileToWrite(name).write(content, { encoding }),
+    rename: (from, to) => file(from).move(file(to)),
+    remove: async (name) => removeFile(file(name)),
+    async openReader(name) {
+      const handle = file(name).open(FileMode.ReadOnly);
+      return {
+        read: async (maxBytes) => handle.readBytes(maxBytes),
+        close: async () => handle.close(),
+      };
+    },
+    async openWriter(name) {
+      // iOS opens only a file that exists.
+      fileToWrite(name).create({ overwrite: true });
+      const handle = file(name).open(FileMode.WriteOnly);
+      return {
+        async write(text) {
+          const bytes = new TextEncoder().encode(text);
+          for (let start = 0; start < bytes.length; start += WRITE_PIECE) {
+            if (start > 0) await new Promise((resolve) => setTimeout(resolve));
+            handle.writeBytes(bytes.slice(start, start + WRITE_PIECE));
+          }
+        },
+        close: async () => handle.close(),
+      };
+    },
+  };
+}
+
+export const expoFiles: Files = {
+  photos: folder('document', 'photos'),
+  snapshots: folder('document', 'snapshots'),
+  drafts: folder('document', 'drafts'),
+  cache: folder('cache', 'backups'),
+  freeSpace: async () => Paths.availableDiskSpace,
+};

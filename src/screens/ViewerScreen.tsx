@@ -1,0 +1,76 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { CAPITALISED } from '@/components/photos/photoNoun';
+import { PhotoPager } from '@/components/photos/PhotoPager';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { confirmDelete } from '@/components/ui/sheet/dialogs';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/toast';
+import type { ScreenProps } from '@/navigation/routes';
+import type { Photo } from '@/planning/records';
+import { useRuntime } from '@/store/hooks';
+import { viewedAlbum } from './parts/album';
+import { attempt } from './parts/attempt';
+
+export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
+  const { library } = useRuntime();
+  const { noun, photos, onChange } = useStore(viewedAlbum);
+  const [turnedTo, setTurnedTo] = useState(route.params.index);
+  const page = Math.min(turnedTo, photos.length - 1);
+
+  const handleDelete = () =>
+    attempt(`Could not delete the ${noun}`, async () => {
+      if (!(await confirmDelete(`Delete this ${noun}?`, 'Your photo library is not touched.')))
+        return;
+      const withoutIt = (all: Photo[]) => all.filter(({ id }) => id !== photos[page]?.id);
+      await onChange?.(withoutIt);
+      showToast(`${CAPITALISED[noun]} deleted`);
+      if (photos.length > 1) viewedAlbum.setState({ photos: withoutIt(photos) });
+      else navigation.goBack();
+    });
+
+  return (
+    <Screen className="bg-viewer">
+      <StatusBar style="light" />
+      <View className="min-h-14 flex-row items-center px-1.5">
+        <IconButton
+          label="Close"
+          icon="close"
+          size={24}
+          color="on-hero"
+          onPress={navigation.goBack}
+        />
+        <Text
+          role="heading"
+          aria-live="polite"
+          size="row"
+          weight="semibold"
+          color="on-hero"
+          className="grow text-center"
+        >
+          {page + 1} of {photos.length}
+        </Text>
+        <View className="w-11">
+          {onChange && (
+            <IconButton
+              label="Delete"
+              icon="trash-outline"
+              color="on-hero"
+              onPress={handleDelete}
+            />
+          )}
+        </View>
+      </View>
+      <PhotoPager
+        noun={noun}
+        photos={photos}
+        page={page}
+        locate={library.locate}
+        onTurn={setTurnedTo}
+      />
+    </Screen>
+  );
+}
