@@ -1,6 +1,7 @@
 import type { Device } from '@/device/device';
 import { expoCrypto } from '@/device/expo/crypto';
 import { connectExpoSqlite } from '@/device/expo/sqlite';
+import { browserBackupPicker } from './standIns/backupPicker';
 import { claimDatabase } from './standIns/claimDatabase';
 import { onEscapeKey } from './standIns/escapeKey';
 import { browserFiles } from './standIns/files';
@@ -22,6 +23,7 @@ export const browserDevice: Device = {
   crypto: expoCrypto,
   files: browserFiles,
   photoSource: browserPhotoSource,
+  backupPicker: browserBackupPicker,
   regionCurrency,
   tick: () => undefined,
   onBackKey: onEscapeKey,

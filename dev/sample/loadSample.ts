@@ -1,15 +1,20 @@
-import { openDatabase } from '@/db/database';
-import { readProjects } from '@/db/services/projects';
-import { insertRecords } from '@/db/services/records';
 import type { Device } from '@/device/device';
 import type { SqlConnection } from '@/device/sqlite';
-import { projectRecord } from '@/planning/schemas';
+import { startRuntime } from '@/store/runtime';
+import { pickedFile } from '../standIns/backupPicker';
 import household from './household.backup.json';
 
-/** Fills an empty database with the sample household. */
+/** Restores the sample household into an empty database, the way a user's backup is restored. */
 export async function loadSample(device: Device, connection: SqlConnection): Promise<void> {
-  const database = await openDatabase(connection, device.crypto.newId);
-  if ((await database.read(readProjects)).length > 0) return;
-  const projects = household.projects.map((project) => projectRecord.parse(project));
-  await database.write((tx) => insertRecords(tx, { ...household, projects, images: [] }));
+  const { store, backups } = await startRuntime({
+    ...device,
+    connectDatabase: async () => connection,
+  });
+  if (store.getState().projects.length > 0) return;
+  const job = { signal: new AbortController().signal, onProgress: () => undefined };
+  await backups.importFile(
+    pickedFile(new Blob([JSON.stringify(household)])),
+    job,
+    async () => true,
+  );
 }

@@ -1,3 +1,4 @@
+import type { BackupPicker } from './backupPicker';
 import type { Crypto } from './crypto';
 import type { Files } from './files';
 import type { PhotoSource } from './photos';
@@ -9,6 +10,7 @@ export interface Device {
   crypto: Crypto;
   files: Files;
   photoSource: PhotoSource;
+  backupPicker: BackupPicker;
   /** The ISO 4217 code of the phone's region, if it has one. */
   regionCurrency(): string | null;
   /** A light haptic, for a selection. */

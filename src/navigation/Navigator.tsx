@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMotionDuration } from '@/components/ui/useMotionDuration';
+import { BackupScreen } from '@/screens/BackupScreen';
 import { CalculationScreen } from '@/screens/CalculationScreen';
 import { MaterialFormScreen } from '@/screens/MaterialFormScreen';
 import { MaterialScreen } from '@/screens/MaterialScreen';
@@ -57,6 +58,7 @@ export function Navigator() {
           getComponent={() => ViewerScreen}
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

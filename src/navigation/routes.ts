@@ -20,6 +20,7 @@ export type Routes = {
   Purchases: { projectId: string };
   Purchase: { projectId: string; batchId?: string } & Resumable<BatchValues>;
   Viewer: { index: number };
+  Backup: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -4,11 +4,13 @@ import type { Folder } from '@/device/files';
 /** A photo file is named by the SHA-256 of its bytes, so records can share it and it never changes. */
 export const photoFileName = (sha256: string): string => `${sha256}.jpg`;
 
+export const hashIn = (fileName: string): string => fileName.replace('.jpg', '');
+
 export interface PhotoLibrary {
   /** Stores a photo and returns its file name. Something must hold that name before the sweep resumes. */
   store(base64: string): Promise<string>;
-  /** Whether the file is there, with the bytes that its name promises. */
-  isIntact(fileName: string): Promise<boolean>;
+  /** The photo as base64, or null when it is missing or lacks the bytes that its name promises. */
+  readIntact(fileName: string): Promise<string | null>;
   /** An address for an image view, or null when the file is missing. */
   locate(fileName: string): Promise<string | null>;
   /** Keeps the files of an open form. Returns the function that lets them go. */
@@ -56,7 +58,8 @@ export function createPhotoLibrary(
   }
 
   return {
-    isIntact,
+    readIntact: async (fileName) =>
+      (await isIntact(fileName)) ? folder.readBase64(fileName) : null,
     sweep,
     locate: async (fileName) =>
       (await folder.size(fileName)) === null ? null : folder.uri(fileName),

@@ -29,5 +29,7 @@ export const formatShortDay = (day: Day): string =>
   yearOf(day) === yearOf(today()) ? dayAndMonth(day) : withYear(day);
 
 /** 6 Jan 2027, 18:30. */
-export const formatInstant = (instant: Date): string =>
-  `${withYear(dayOf(instant))}, ${timeOf(instant)}`;
+export function formatInstant(iso: string): string {
+  const instant = new Date(iso);
+  return `${withYear(dayOf(instant))}, ${timeOf(instant)}`;
+}

@@ -29,6 +29,9 @@ export interface Records {
   images: Image[];
 }
 
+/** How many records there are, of the kinds that a backup's preview shows. */
+export type Counts = Record<'projects' | 'materials' | 'batches' | 'images', number>;
+
 /** A material with what belongs to it. */
 export interface MaterialEntry extends Material {
   quotes: Quote[];

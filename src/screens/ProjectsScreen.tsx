@@ -4,12 +4,14 @@ import { Mark } from '@/components/brand/Mark';
 import { PacksPicture } from '@/components/brand/PacksPicture';
 import { ProjectCard } from '@/components/projects/ProjectCard';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Emblem } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Spread } from '@/components/ui/Spread';
 import { Tabs } from '@/components/ui/Tabs';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import type { ScreenProps } from '@/navigation/routes';
 import { isActive } from '@/planning/lifecycle';
 import { newestFirst } from '@/planning/lists';
@@ -40,6 +42,8 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
     navigation.navigate('ProjectForm', {});
   }
 
+  const handleBackup = () => navigation.navigate('Backup');
+
   const empty =
     tab === 'Active' ? (
       <EmptyState
@@ -50,6 +54,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
         text="Say how much you need and what the packs cost. See which is cheapest for the job."
       >
         <Button label="New project" icon="add" onPress={handleNew} />
+        <TextButton label="Restore a backup" size="body" onPress={handleBackup} />
       </EmptyState>
     ) : (
       <EmptyState
@@ -69,6 +74,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
               Projects
             </Text>
           </View>
+          <Chip label="Backup" icon="save-outline" onPress={handleBackup} />
         </Spread>
         <Tabs
           tabs={[

@@ -1,9 +1,9 @@
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { MAX_PHOTOS } from '@/planning/limits';
 import type { Photo } from '@/planning/records';
-import { usePalette } from '@/theme/usePalette';
 import { Icon } from '../ui/Icon';
 import { Section } from '../ui/Section';
+import { Spinner } from '../ui/Spinner';
 import { Caption } from '../ui/Text';
 import { PhotoImage, type Locate } from './PhotoImage';
 import { CAPITALISED, type PhotoNoun } from './photoNoun';
@@ -22,7 +22,6 @@ interface ThumbnailsProps {
 }
 
 export function Thumbnails({ noun, photos, waiting, locate, onOpen, onAdd }: ThumbnailsProps) {
-  const palette = usePalette();
   const isFull = photos.length >= MAX_PHOTOS;
   return (
     <Section
@@ -47,7 +46,7 @@ export function Thumbnails({ noun, photos, waiting, locate, onOpen, onAdd }: Thu
         ))}
         {Array.from({ length: waiting }, (_, index) => (
           <View key={index} className={`justify-center bg-accent-tint ${TILE}`}>
-            <ActivityIndicator aria-label={`Preparing a ${noun}`} color={palette.accent} />
+            <Spinner label={`Preparing a ${noun}`} />
           </View>
         ))}
         {onAdd && !isFull && waiting === 0 && (

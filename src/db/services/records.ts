@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm';
+import { count, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import type { Records } from '@/planning/records';
+import type { Counts, Records } from '@/planning/records';
 import { columns } from '../columns';
 import type { Reader, Transaction } from '../database';
 import { batches, images, lines, materials, projects, quotes } from '../schema';
@@ -36,5 +36,23 @@ export async function readRecords({ db }: Reader): Promise<Records> {
     batches: await db.select(columns.batches).from(batches).orderBy(batches.seq),
     lines: await db.select(columns.lines).from(lines).orderBy(lines.seq),
     images: await db.select(columns.images).from(images).orderBy(images.seq),
+  };
+}
+
+export async function replaceRecords(tx: Transaction, records: Records): Promise<void> {
+  await tx.db.delete(projects);
+  await insertRecords(tx, records);
+}
+
+export async function countRecords({ db }: Reader): Promise<Counts> {
+  async function rowsIn(table: SQLiteTable) {
+    const [result] = await db.select({ rows: count() }).from(table);
+    return result?.rows ?? 0;
+  }
+  return {
+    projects: await rowsIn(projects),
+    materials: await rowsIn(materials),
+    batches: await rowsIn(batches),
+    images: await rowsIn(images),
   };
 }

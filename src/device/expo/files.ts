@@ -8,14 +8,18 @@ export function removeFile(file: File): void {
   if (file.exists) file.delete();
 }
 
-function folder(root: 'document' | 'cache', folderName: string): Folder {
-  const directory = () => new Directory(Paths[root], folderName);
-  const file = (name: string) => new File(directory(), name);
+function fileIn(directory: Directory, name: string): File {
+  directory.create({ idempotent: true, intermediates: true });
+  return new File(directory, name);
+}
 
-  function fileToWrite(name: string) {
-    directory().create({ idempotent: true, intermediates: true });
-    return file(name);
-  }
+const cacheDirectory = () => new Directory(Paths.cache, 'backups');
+
+export const fileInCache = (name: string): File => fileIn(cacheDirectory(), name);
+
+function folder(directory: () => Directory): Folder {
+  const file = (name: string) => new File(directory(), name);
+  const fileToWrite = (name: string) => fileIn(directory(), name);
 
   return {
     list: async () =>
@@ -58,9 +62,9 @@ function folder(root: 'document' | 'cache', folderName: string): Folder {
 }
 
 export const expoFiles: Files = {
-  photos: folder('document', 'photos'),
-  snapshots: folder('document', 'snapshots'),
-  drafts: folder('document', 'drafts'),
-  cache: folder('cache', 'backups'),
+  photos: folder(() => new Directory(Paths.document, 'photos')),
+  snapshots: folder(() => new Directory(Paths.document, 'snapshots')),
+  drafts: folder(() => new Directory(Paths.document, 'drafts')),
+  cache: folder(cacheDirectory),
   freeSpace: async () => Paths.availableDiskSpace,
 };

@@ -3,6 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { BackHandler } from 'react-native';
 import type { Device } from '../device';
+import { expoBackupPicker } from './backupPicker';
 import { expoCrypto } from './crypto';
 import { expoFiles, removeFile } from './files';
 import { createExpoPhotoSource } from './photos';
@@ -13,6 +14,7 @@ export const expoDevice: Device = {
   crypto: expoCrypto,
   files: expoFiles,
   photoSource: createExpoPhotoSource((uri) => removeFile(new File(uri))),
+  backupPicker: expoBackupPicker,
   regionCurrency: () => getLocales()[0].currencyCode,
   // A phone that cannot vibrate has still made the selection.
   tick: () => void selectionAsync().catch(() => undefined),

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useController, type FieldPathByValue } from 'react-hook-form';
+import { useController, type FieldPath } from 'react-hook-form';
 import type { PhotoNoun } from '@/components/photos/photoNoun';
 import type { Form } from '@/components/ui/form/useField';
 import type { Photo } from '@/planning/records';
@@ -17,7 +17,7 @@ export function FormPhotoTray<Values extends { photos: Photo[] }>({
   noun,
 }: FormPhotoTrayProps<Values>) {
   const { library } = useRuntime();
-  const { field } = useController({ control, name: 'photos' as FieldPathByValue<Values, Photo[]> });
+  const { field } = useController({ control, name: 'photos' as FieldPath<Values> });
 
   useEffect(
     () => library.hold(() => getValues().photos.map(({ fileName }) => fileName)),
@@ -27,7 +27,7 @@ export function FormPhotoTray<Values extends { photos: Photo[] }>({
   return (
     <PhotoTray
       noun={noun}
-      photos={field.value}
+      photos={field.value as Photo[]}
       onChange={async (update) => field.onChange(update(getValues().photos))}
       getFormValues={getValues}
     />

@@ -6,6 +6,6 @@ export async function attempt(title: string, work: () => Promise<unknown>): Prom
   try {
     await work();
   } catch (error) {
-    void inform({ title, text: explain(error), icon: 'alert-circle-outline', tone: 'danger' });
+    await inform({ title, text: explain(error), icon: 'alert-circle-outline', tone: 'danger' });
   }
 }

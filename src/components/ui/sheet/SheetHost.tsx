@@ -7,6 +7,10 @@ import { dismissSheet, useSheetStore, type Sheet } from './sheetStore';
 
 const useNativeDriver = Platform.select({ native: true, default: false });
 
+function dismissUnlessLocked() {
+  if (!useSheetStore.getState().sheet?.isLocked) dismissSheet();
+}
+
 function SheetView({ sheet, duration }: { sheet: Sheet; duration: number }) {
   const { top, bottom } = useSafeAreaInsets();
   const panel = useRef<View>(null);
@@ -28,6 +32,7 @@ function SheetView({ sheet, duration }: { sheet: Sheet; duration: number }) {
       <Pressable
         role="button"
         aria-label="Close"
+        disabled={sheet.isLocked}
         onPress={dismissSheet}
         className="absolute inset-0 bg-scrim"
       />
@@ -45,7 +50,7 @@ function SheetView({ sheet, duration }: { sheet: Sheet; duration: number }) {
           aria-label={sheet.label}
           aria-modal
           tabIndex={-1}
-          onAccessibilityEscape={dismissSheet}
+          onAccessibilityEscape={dismissUnlessLocked}
           className="shrink rounded-t-sheet bg-card pt-2 outline-none"
           style={{ paddingBottom: bottom }}
         >
@@ -65,7 +70,7 @@ export function SheetHost({ onBackKey, children }: SheetHostProps) {
   const sheet = useSheetStore((state) => state.sheet);
   const duration = useMotionDuration();
   const isOpen = sheet !== null;
-  useEffect(() => (isOpen ? onBackKey(dismissSheet) : undefined), [isOpen, onBackKey]);
+  useEffect(() => (isOpen ? onBackKey(dismissUnlessLocked) : undefined), [isOpen, onBackKey]);
   return (
     <>
       <View aria-hidden={isOpen} inert={isOpen} className="w-full max-w-column flex-1 self-center">

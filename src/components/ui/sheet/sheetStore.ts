@@ -8,6 +8,8 @@ export interface Sheet {
   content: ReactElement;
   /** Called when the user closes it without choosing anything. */
   onDismiss?: () => void;
+  /** Work is under way, so neither the back key nor a tap outside closes it. */
+  isLocked?: boolean;
 }
 
 /** There is one sheet at a time, drawn by `SheetHost` over every screen. */

@@ -1,0 +1,23 @@
+/** How the screen follows, and stops, a long export or import. */
+export interface Job {
+  signal: AbortSignal;
+  /** From 0 to 1. */
+  onProgress(share: number): void;
+}
+
+export class Cancelled extends Error {}
+
+const BREATH_EVERY_MS = 50;
+
+/** Returns what long work calls between pieces. It reports, lets the screen draw, and stops on Cancel. */
+export function pace({ signal, onProgress }: Job): (share: number) => Promise<void> {
+  let lastBreath = -Infinity;
+  return async (share) => {
+    if (performance.now() - lastBreath >= BREATH_EVERY_MS) {
+      onProgress(share);
+      await new Promise((resolve) => setTimeout(resolve));
+      lastBreath = performance.now();
+    }
+    if (signal.aborted) throw new Cancelled();
+  };
+}

@@ -1,0 +1,75 @@
+import * as z from 'zod/mini';
+import type { FileReader } from '@/device/files';
+import { photoFileName, type PhotoLibrary } from '@/photos/library';
+import { Refusal } from '@/planning/Refusal';
+import { createRecordMeter, LIMITS, NOT_A_BACKUP, PHOTO_TOO_LARGE, TOO_MUCH_TEXT } from './format';
+import { JsonSplitter } from './splitJson';
+import { validateBackup, type Backup } from './validate';
+
+const CHUNK_BYTES = 256 * 1024;
+
+const NOT_TEXT = 'This file is not a Wholepack backup, or is damaged: it is not UTF-8 text.';
+const NOT_JSON = 'This file is damaged: it is not valid JSON.';
+
+const photoContent = z.object({ data: z.string(), sha256: z.string() });
+
+function orRefuse<T>(read: () => T, reason: string): T {
+  try {
+    return read();
+  } catch {
+    throw new Refusal(reason);
+  }
+}
+
+/** Stores an image's photo. Returns its file name, or null when it does not match its hash. */
+async function storePhoto(image: object, library: PhotoLibrary): Promise<string | null> {
+  const content = photoContent.safeParse(image).data;
+  if (!content) return null;
+  if (content.data.length * 0.75 > LIMITS.photoBytes) throw new Refusal(PHOTO_TOO_LARGE);
+  const fileName = await library.store(content.data).catch((error: unknown) => {
+    // Only sound base64 makes the failure this device's and not the file's.
+    if (z.base64().safeParse(content.data).success) throw error;
+  });
+  return fileName === photoFileName(content.sha256.toLowerCase()) ? fileName : null;
+}
+
+/**
+ * Reads and checks a backup in one pass, holding about one photo at a time. Its photos are stored
+ * beside the present ones, so run it with the sweep paused.
+ */
+export async function readBackup(
+  reader: FileReader,
+  library: PhotoLibrary,
+  onBytes: (read: number) => Promise<void>,
+): Promise<Backup> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const json = new JsonSplitter();
+  const meter = createRecordMeter();
+  let bytesRead = 0;
+
+  for (let bytes: Uint8Array; (bytes = await reader.read(CHUNK_BYTES)).length > 0;) {
+    const text = orRefuse(() => decoder.decode(bytes, { stream: true }), NOT_TEXT);
+    if (json.deepest === 0 && /^\s*[^\s{]/.test(text)) throw new Refusal(NOT_A_BACKUP);
+
+    const pieces = orRefuse(() => json.push(text), NOT_JSON);
+    if (json.deepest > LIMITS.nesting)
+      throw new Refusal(`${NOT_A_BACKUP} It is nested more than ${LIMITS.nesting} levels deep.`);
+    if (json.held > LIMITS.recordText)
+      throw new Refusal(json.key === 'images' ? PHOTO_TOO_LARGE : TOO_MUCH_TEXT);
+
+    for (const { key, value } of pieces) {
+      // The photo leaves memory here, and the name in the file is never used.
+      if (key === 'images')
+        Object.assign(value, { fileName: await storePhoto(value, library), data: undefined });
+      meter(value);
+    }
+    await onBytes((bytesRead += bytes.length));
+  }
+
+  if (json.deepest === 0) throw new Refusal('This file is empty.');
+  if (json.depth > 0)
+    throw new Refusal(
+      'This file is cut off, or is not valid JSON. Copy the backup to this device again.',
+    );
+  return validateBackup(orRefuse(() => json.end(), NOT_JSON));
+}

@@ -1,0 +1,88 @@
+import type * as z from 'zod/mini';
+import { APP_SCHEMA } from '@/db/migrations';
+import type { Records } from '@/planning/records';
+import { Refusal } from '@/planning/Refusal';
+import {
+  batchRecord,
+  imageRecord,
+  instant,
+  lineRecord,
+  materialRecord,
+  projectRecord,
+  quoteRecord,
+} from '@/planning/schemas';
+import { describeRecord } from './describe';
+import { FORMAT_VERSION, NOT_A_BACKUP, type Kind } from './format';
+import { checkReferences } from './references';
+
+export interface Backup {
+  exportedAt: string;
+  records: Records;
+}
+
+type Json = Record<string, unknown>;
+
+/** Fields whose keys do not already read as the user's words once split. */
+const FIELD_WORDS: Record<string, string> = {
+  currencyCode: 'currency',
+  requiredQty: 'required quantity',
+  wastePct: 'waste allowance',
+  createdAt: 'creation time',
+  updatedAt: 'time of last change',
+};
+
+function describeIssue(issue: z.core.$ZodIssue | undefined): string {
+  const field = issue?.path[0];
+  if (typeof field !== 'string') return 'is not a record';
+  // The reader gives a file name only to a photo that matches its hash.
+  if (field === 'fileName') return 'is damaged: its picture does not match its hash';
+  const words = FIELD_WORDS[field] ?? field.replace(/[A-Z]/g, ' $&').toLowerCase();
+  const rule = issue?.code === 'custom' ? issue.message.replace(/^\w+/, ': expected') : '';
+  return `has no valid ${words}${rule}`;
+}
+
+/** The records of a backup or a snapshot, in this release's schema. */
+export function recordsIn(json: Json): Records {
+  function list<Schema extends z.ZodMiniType>(kind: Kind, schema: Schema): z.output<Schema>[] {
+    const items = json[kind];
+    if (!Array.isArray(items))
+      throw new Refusal(`This backup is incomplete: it has no list of ${kind}.`);
+    return items.map((item, index) => {
+      const result = schema.safeParse(item);
+      if (result.success) return result.data;
+      throw new Refusal(
+        `${describeRecord(kind, index, item)} ${describeIssue(result.error.issues[0])}.`,
+      );
+    });
+  }
+
+  checkVersion(json.appSchema, APP_SCHEMA, 'data version');
+  return {
+    projects: list('projects', projectRecord),
+    materials: list('materials', materialRecord),
+    quotes: list('quotes', quoteRecord),
+    batches: list('batches', batchRecord),
+    lines: list('lines', lineRecord),
+    images: list('images', imageRecord),
+  };
+}
+
+function checkVersion(version: unknown, newest: number, name: string): void {
+  if (typeof version !== 'number' || !Number.isInteger(version) || version < 1) {
+    throw new Refusal(`This backup has an unknown ${name}.`);
+  }
+  if (version > newest)
+    throw new Refusal(
+      'This backup was made by a newer version of Wholepack. Update the app to open it.',
+    );
+}
+
+export function validateBackup(json: Json): Backup {
+  if (json.formatVersion === undefined) throw new Refusal(NOT_A_BACKUP);
+  checkVersion(json.formatVersion, FORMAT_VERSION, 'format version');
+  const records = recordsIn(json);
+  checkReferences(records);
+  const exportedAt = instant.safeParse(json.exportedAt).data;
+  if (!exportedAt) throw new Refusal('This backup has no valid export date.');
+  return { exportedAt, records };
+}
