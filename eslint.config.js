@@ -67,7 +67,7 @@ module.exports = defineConfig([
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },
-    rules: { eqeqeq: 'error' },
+    rules: { eqeqeq: 'error', curly: ['error', 'multi-line'] },
   },
   {
     files: ['**/*.{js,mjs}'],

@@ -5,6 +5,7 @@ import { browserBackupPicker } from './standIns/backupPicker';
 import { claimDatabase } from './standIns/claimDatabase';
 import { onEscapeKey } from './standIns/escapeKey';
 import { browserFiles } from './standIns/files';
+import { browserPages } from './standIns/pages';
 import { browserPhotoSource } from './standIns/photoSource';
 import { regionCurrency } from './standIns/region';
 import { switches } from './switches';
@@ -24,6 +25,7 @@ export const browserDevice: Device = {
   files: browserFiles,
   photoSource: browserPhotoSource,
   backupPicker: browserBackupPicker,
+  pages: browserPages,
   regionCurrency,
   tick: () => undefined,
   onBackKey: onEscapeKey,

@@ -1,19 +1,25 @@
 import './theme/global.css';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetHost } from './components/ui/sheet/SheetHost';
+import { Spinner } from './components/ui/Spinner';
 import { ToastHost } from './components/ui/toast';
 import type { Device } from './device/device';
 import { Navigator } from './navigation/Navigator';
 import { FailureScreen } from './screens/FailureScreen';
+import { WelcomeScreen } from './screens/WelcomeScreen';
 import { RuntimeContext } from './store/hooks';
 import { useStartup, type Startup } from './store/useStartup';
 import { useAppFonts } from './theme/useAppFonts';
+
+interface AppProps {
+  device: Device;
+}
 
 function Crashed({ error, resetErrorBoundary }: FallbackProps) {
   return (
@@ -25,8 +31,20 @@ function Crashed({ error, resetErrorBoundary }: FallbackProps) {
   );
 }
 
-function Stage({ startup }: { startup: Startup }) {
-  if (startup.status === 'starting') return null;
+function Stage({ device, startup }: AppProps & { startup: Startup }) {
+  const [hasContinued, setHasContinued] = useState(false);
+  const hasDraft = startup.status === 'ready' && startup.runtime.draft !== null;
+
+  if (!hasContinued && !hasDraft) {
+    return <WelcomeScreen pages={device.pages} onContinue={() => setHasContinued(true)} />;
+  }
+  if (startup.status === 'starting') {
+    return (
+      <View className="flex-1 justify-center">
+        <Spinner label="Opening your projects" />
+      </View>
+    );
+  }
   if (startup.status === 'failed') {
     return (
       <FailureScreen
@@ -43,7 +61,7 @@ function Stage({ startup }: { startup: Startup }) {
   );
 }
 
-export function App({ device }: { device: Device }) {
+export function App({ device }: AppProps) {
   const startup = useStartup(device);
   const hasFonts = useAppFonts();
   useEffect(() => {
@@ -57,7 +75,7 @@ export function App({ device }: { device: Device }) {
         <View className="flex-1 overflow-hidden bg-page">
           <SheetHost onBackKey={device.onBackKey}>
             <ErrorBoundary FallbackComponent={Crashed}>
-              {hasFonts && <Stage startup={startup} />}
+              {hasFonts && <Stage device={device} startup={startup} />}
             </ErrorBoundary>
             <ToastHost />
           </SheetHost>

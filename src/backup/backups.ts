@@ -78,8 +78,9 @@ export function createBackups({ device, database, library, snapshots, onRestored
         const { exportedAt, records } = await load();
         if (
           !(await approve({ exportedAt, incoming: countsOf(records), present: await holdings() }))
-        )
+        ) {
           return false;
+        }
         await database.write(async (tx) => {
           await snapshots.take(tx);
           await replaceRecords(tx, records);

@@ -52,24 +52,28 @@ export async function readBackup(
     if (json.deepest === 0 && /^\s*[^\s{]/.test(text)) throw new Refusal(NOT_A_BACKUP);
 
     const pieces = orRefuse(() => json.push(text), NOT_JSON);
-    if (json.deepest > LIMITS.nesting)
+    if (json.deepest > LIMITS.nesting) {
       throw new Refusal(`${NOT_A_BACKUP} It is nested more than ${LIMITS.nesting} levels deep.`);
-    if (json.held > LIMITS.recordText)
+    }
+    if (json.held > LIMITS.recordText) {
       throw new Refusal(json.key === 'images' ? PHOTO_TOO_LARGE : TOO_MUCH_TEXT);
+    }
 
     for (const { key, value } of pieces) {
       // The photo leaves memory here, and the name in the file is never used.
-      if (key === 'images')
+      if (key === 'images') {
         Object.assign(value, { fileName: await storePhoto(value, library), data: undefined });
+      }
       meter(value);
     }
     await onBytes((bytesRead += bytes.length));
   }
 
   if (json.deepest === 0) throw new Refusal('This file is empty.');
-  if (json.depth > 0)
+  if (json.depth > 0) {
     throw new Refusal(
       'This file is cut off, or is not valid JSON. Copy the backup to this device again.',
     );
+  }
   return validateBackup(orRefuse(() => json.end(), NOT_JSON));
 }

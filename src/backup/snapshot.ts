@@ -26,8 +26,9 @@ export function createSnapshots(database: Database, folder: Folder): Snapshots {
       const name = `${tx.newId()}.json`;
       const text = JSON.stringify({ appSchema: APP_SCHEMA, ...(await readRecords(tx)) });
       await folder.write(name, text, 'utf8');
-      if ((await folder.readText(name)) !== text)
+      if ((await folder.readText(name)) !== text) {
         throw new Refusal('Your present data could not be set aside safely.');
+      }
       await replaceSnapshot(tx, name);
     },
 
@@ -54,8 +55,9 @@ export function createSnapshots(database: Database, folder: Folder): Snapshots {
     prune: () =>
       database.read(async (reader) => {
         const snapshot = await readSnapshot(reader);
-        for (const name of await folder.list())
+        for (const name of await folder.list()) {
           if (name !== snapshot?.filePath) await folder.remove(name);
+        }
       }),
   };
 }

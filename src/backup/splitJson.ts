@@ -45,8 +45,9 @@ export class JsonSplitter {
         this.deepest = Math.max(this.deepest, ++this.depth);
         if (this.depth > DEPTH_OF_PIECES) continue;
         this.outline += text.slice(taken, (taken = at));
-        if (this.depth === 2)
+        if (this.depth === 2) {
           [this.key = ''] = Object.keys(JSON.parse(`{${this.outline.slice(this.keyStart)}0}`));
+        }
       } else if (this.depth-- === DEPTH_OF_PIECES) {
         const value: object = JSON.parse(this.piece + text.slice(taken, (taken = at + 1)));
         this.outline += `[${this.values.push(value) - 1}]`;
@@ -64,8 +65,9 @@ export class JsonSplitter {
     for (const member of Object.values(root)) {
       if (typeof member !== 'object' || member === null) continue;
       for (const [slot, stub] of Object.entries(member)) {
-        if (Array.isArray(stub))
+        if (Array.isArray(stub)) {
           Object.defineProperty(member, slot, { value: this.values[stub[0]] });
+        }
       }
     }
     return root;

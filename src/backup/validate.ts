@@ -45,8 +45,9 @@ function describeIssue(issue: z.core.$ZodIssue | undefined): string {
 export function recordsIn(json: Json): Records {
   function list<Schema extends z.ZodMiniType>(kind: Kind, schema: Schema): z.output<Schema>[] {
     const items = json[kind];
-    if (!Array.isArray(items))
+    if (!Array.isArray(items)) {
       throw new Refusal(`This backup is incomplete: it has no list of ${kind}.`);
+    }
     return items.map((item, index) => {
       const result = schema.safeParse(item);
       if (result.success) return result.data;
@@ -71,10 +72,11 @@ function checkVersion(version: unknown, newest: number, name: string): void {
   if (typeof version !== 'number' || !Number.isInteger(version) || version < 1) {
     throw new Refusal(`This backup has an unknown ${name}.`);
   }
-  if (version > newest)
+  if (version > newest) {
     throw new Refusal(
       'This backup was made by a newer version of Wholepack. Update the app to open it.',
     );
+  }
 }
 
 export function validateBackup(json: Json): Backup {

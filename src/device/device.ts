@@ -1,6 +1,7 @@
 import type { BackupPicker } from './backupPicker';
 import type { Crypto } from './crypto';
 import type { Files } from './files';
+import type { PageSource } from './pages';
 import type { PhotoSource } from './photos';
 import type { SqlConnection } from './sqlite';
 
@@ -11,6 +12,7 @@ export interface Device {
   files: Files;
   photoSource: PhotoSource;
   backupPicker: BackupPicker;
+  pages: PageSource;
   /** The ISO 4217 code of the phone's region, if it has one. */
   regionCurrency(): string | null;
   /** A light haptic, for a selection. */

@@ -5,6 +5,7 @@ import { BackupScreen } from '@/screens/BackupScreen';
 import { CalculationScreen } from '@/screens/CalculationScreen';
 import { MaterialFormScreen } from '@/screens/MaterialFormScreen';
 import { MaterialScreen } from '@/screens/MaterialScreen';
+import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { ProjectFormScreen } from '@/screens/ProjectFormScreen';
 import { ProjectScreen } from '@/screens/ProjectScreen';
 import { ProjectsScreen } from '@/screens/ProjectsScreen';
@@ -59,6 +60,7 @@ export function Navigator() {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

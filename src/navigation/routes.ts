@@ -21,6 +21,7 @@ export type Routes = {
   Purchase: { projectId: string; batchId?: string } & Resumable<BatchValues>;
   Viewer: { index: number };
   Backup: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

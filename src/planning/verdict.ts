@@ -23,8 +23,9 @@ export function verdictOn(
   const isFree = best.cost.eq(0);
   const price = isFree ? 'free' : formatMoney(best.cost, currency);
   const coversJob = `${name(best)} covers this job for ${price}.`;
-  if (!second)
+  if (!second) {
     return { headline: coversJob, detail: 'There is no other quote to compare it with.' };
+  }
 
   const tied = options.filter((option) => option.lowestCost);
   const next = options[tied.length];
@@ -38,8 +39,9 @@ export function verdictOn(
   }
 
   const sentences: string[] = [];
-  if (second.lowestCost && best.surplus.lt(second.surplus))
+  if (second.lowestCost && best.surplus.lt(second.surplus)) {
     sentences.push(`${name(best)} leaves the least over.`);
+  }
   if (next && next !== tempting) {
     sentences.push(
       winsOutright ? `The next best is ${name(next)}.` : `${name(next)} costs ${extra(next)} more.`,

@@ -6,11 +6,11 @@ import { ProjectCard } from '@/components/projects/ProjectCard';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Emblem } from '@/components/ui/Icon';
+import { Emblem, Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Spread } from '@/components/ui/Spread';
 import { Tabs } from '@/components/ui/Tabs';
-import { Text } from '@/components/ui/Text';
+import { Caption, Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { ScreenProps } from '@/navigation/routes';
 import { isActive } from '@/planning/lifecycle';
@@ -93,6 +93,13 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
           initialNumToRender={6}
           windowSize={3}
           contentContainerClassName={`grow gap-2.5 px-4 ${lists[tab].length > 0 ? 'pb-24' : 'pb-2'}`}
+          ListFooterComponent={
+            <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
+              <Icon name="lock-closed-outline" size={15} color="muted" />
+              <Caption>Stored only on this device ·</Caption>
+              <TextButton label="Privacy policy" onPress={() => navigation.navigate('Privacy')} />
+            </View>
+          }
           ListEmptyComponent={<View className="grow justify-center pb-12">{empty}</View>}
         />
         {lists[tab].length > 0 && (

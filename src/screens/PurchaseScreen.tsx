@@ -16,8 +16,9 @@ export function PurchaseScreen({ route, navigation }: ScreenProps<'Purchase'>) {
   const { reopen } = useProjectCommands();
   const batch = plan.batches.find(({ id }) => id === batchId);
 
-  if (!batch || isActive(plan.project))
+  if (!batch || isActive(plan.project)) {
     return <PurchaseEditor plan={plan} batch={batch} resumed={resumed?.values} />;
+  }
   return (
     <Screen>
       <ScreenHeader title="Purchase" onExit={navigation.goBack} />

@@ -23,8 +23,9 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
 
   const handleDelete = () =>
     attempt(`Could not delete the ${noun}`, async () => {
-      if (!(await confirmDelete(`Delete this ${noun}?`, 'Your photo library is not touched.')))
+      if (!(await confirmDelete(`Delete this ${noun}?`, 'Your photo library is not touched.'))) {
         return;
+      }
       const withoutIt = (all: Photo[]) => all.filter(({ id }) => id !== photos[page]?.id);
       await onChange?.(withoutIt);
       showToast(`${CAPITALISED[noun]} deleted`);

@@ -10,8 +10,9 @@ import { Lead, Spread } from '../ui/Spread';
 import { Caption, Span, Text } from '../ui/Text';
 
 function describeChoice({ material: { quotes, unit }, choice }: MaterialPlan): string {
-  if (choice)
+  if (choice) {
     return `${formatCount(choice.packs, 'pack')} × ${formatQuantity(choice.quote.packSize, unit)} · ${choice.quote.label}`;
+  }
   if (quotes.length === 0) return 'Add a quote to price it';
   return quotes.length === 1
     ? 'Select its quote'

@@ -34,7 +34,7 @@ export function Thumbnails({ noun, photos, waiting, locate, onOpen, onAdd }: Thu
             role="button"
             aria-label={`Open ${noun} ${index + 1}`}
             onPress={() => onOpen(index)}
-            className={`bg-divider active:opacity-70 ${TILE}`}
+            className={`border border-divider bg-divider active:opacity-70 ${TILE}`}
           >
             <PhotoImage
               fileName={fileName}

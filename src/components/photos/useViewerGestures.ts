@@ -63,9 +63,9 @@ export function useViewerGestures({ frame, picture, page, pages, onTurn }: Stage
     .averageTouches(true)
     .onChange(({ changeX, changeY, numberOfPointers }) => {
       'worklet';
-      if (zoom.get().scale > 1)
+      if (zoom.get().scale > 1) {
         zoom.set(panned(zoom.get(), { x: changeX, y: changeY }, picture, frame));
-      else if (numberOfPointers === 1) position.set(position.get() - changeX / frame.width);
+      } else if (numberOfPointers === 1) position.set(position.get() - changeX / frame.width);
     })
     .onEnd(({ velocityX }) => {
       'worklet';

@@ -22,7 +22,8 @@ export async function beginChange(tx: Transaction, projectId: string): Promise<P
       .returning(columns.projects),
     'project',
   );
-  if (!isActive(project))
+  if (!isActive(project)) {
     throw new Refusal(`This project is ${project.status}. Reopen it to make changes.`);
+  }
   return project;
 }

@@ -45,8 +45,9 @@ export async function selectQuote(
   id: string | null,
 ): Promise<void> {
   await beginQuoteChange(tx, material);
-  if (id !== null)
+  if (id !== null) {
     found(await tx.db.select({ id: quotes.id }).from(quotes).where(quoteOf(material, id)), 'quote');
+  }
   await tx.db.update(materials).set({ selectedQuoteId: id }).where(eq(materials.id, material.id));
 }
 

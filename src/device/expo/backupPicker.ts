@@ -23,8 +23,9 @@ async function copyWhole(file: File, directory: Directory): Promise<void> {
       .find(({ uri, name }) => !earlier.has(uri) && (name === file.name || !name.includes('.')));
   try {
     await file.copy(directory);
-    if (findCopy()?.size !== file.size)
+    if (findCopy()?.size !== file.size) {
       throw new Refusal('That folder did not take the whole file. Try another, such as Documents.');
+    }
   } catch (error) {
     const partial = findCopy();
     if (partial instanceof File) partial.delete();

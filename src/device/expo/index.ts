@@ -6,6 +6,7 @@ import type { Device } from '../device';
 import { expoBackupPicker } from './backupPicker';
 import { expoCrypto } from './crypto';
 import { expoFiles, removeFile } from './files';
+import { expoPages } from './pages';
 import { createExpoPhotoSource } from './photos';
 import { connectExpoSqlite } from './sqlite';
 
@@ -15,6 +16,7 @@ export const expoDevice: Device = {
   files: expoFiles,
   photoSource: createExpoPhotoSource((uri) => removeFile(new File(uri))),
   backupPicker: expoBackupPicker,
+  pages: expoPages,
   regionCurrency: () => getLocales()[0].currencyCode,
   // A phone that cannot vibrate has still made the selection.
   tick: () => void selectionAsync().catch(() => undefined),

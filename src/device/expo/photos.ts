@@ -34,8 +34,9 @@ export const createExpoPhotoSource = (discard: (uri: string) => void): PhotoSour
 
   pick: (origin, limit) =>
     launch(origin, limit).catch((error: unknown) => {
-      if (hasCode(error, 'ERR_USER_REJECTED_PERMISSIONS', 'ERR_MISSING_CAMERA_PERMISSION'))
+      if (hasCode(error, 'ERR_USER_REJECTED_PERMISSIONS', 'ERR_MISSING_CAMERA_PERMISSION')) {
         return 'denied' as const;
+      }
       throw error;
     }),
 

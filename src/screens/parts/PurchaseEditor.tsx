@@ -44,8 +44,9 @@ export function PurchaseEditor(props: PurchaseEditorProps) {
           'Delete this purchase?',
           `It will no longer count as bought or paid. ${contents}`,
         ))
-      )
+      ) {
         return;
+      }
       await actions.deleteBatch(saved);
       showToast('Purchase deleted');
       editor.leave(navigation.goBack);

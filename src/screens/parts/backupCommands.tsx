@@ -90,8 +90,9 @@ export function backupCommands({ backups, device }: Runtime) {
 
     recover: () =>
       attempt('Not recovered. Your data is unchanged', async () => {
-        if (await backups.recover(approveRecovery).finally(closeSheet))
+        if (await backups.recover(approveRecovery).finally(closeSheet)) {
           showToast('Previous data recovered');
+        }
       }),
   };
 }

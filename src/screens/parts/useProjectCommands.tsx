@@ -22,8 +22,9 @@ function confirmComplete({ shortages }: ProjectPlan) {
     action: 'Complete',
     text: 'The project moves to Archived, and is read-only until you reopen it.',
   };
-  if (shortages.length === 0)
+  if (shortages.length === 0) {
     return confirm({ ...question, title: 'Complete this project?', icon: 'checkmark-done' });
+  }
   return confirm({
     ...question,
     title: `Complete with ${formatCount(shortages.length, 'shortage')}?`,

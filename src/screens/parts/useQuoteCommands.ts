@@ -30,8 +30,9 @@ export function useQuoteCommands(material: MaterialEntry, currency: string) {
             `Delete ${name}?`,
             `${effect}Packs bought with this quote stay bought.`,
           ))
-        )
+        ) {
           return;
+        }
         await actions.deleteQuote(material, quote.id);
         showToast('Quote deleted');
       });
