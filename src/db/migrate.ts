@@ -19,7 +19,8 @@ export async function migrate(
     // With foreign keys on, rebuilding a table would delete the rows that refer to it.
     await connection.exec('PRAGMA foreign_keys = OFF');
     await inTransaction(connection, async () => {
-      await connection.exec(`${script}; PRAGMA user_version = ${++schema}`);
+      await connection.exec(script);
+      await connection.exec(`PRAGMA user_version = ${++schema}`);
       const dangling = await connection.query('PRAGMA foreign_key_check', []);
       if (dangling.length > 0) throw new Error(`schema ${schema} would leave broken references`);
     });

@@ -4,7 +4,7 @@ import { formatAmount, formatCount, formatExact, withUnit } from './format';
 import { cover, withOneFewer } from './packs';
 import type { Progress } from './progress';
 import type { Line, Material } from './records';
-import { formatPer, formatUnitPrice, isUnderACent } from './unitPrice';
+import { formatPer, formatUnitPrice } from './unitPrice';
 
 /** One line of working, in exact values, that can be checked on a calculator. */
 export interface Step {
@@ -47,7 +47,7 @@ function unitPriceStep({ quote, unitPrice }: Option, unit: string): Step {
   const sign = unitPrice.isExact ? '=' : '≈';
   return {
     title: 'Unit price',
-    working: `${formatAmount(quote.packPrice)} / ${formatExact(quote.packSize)}${scaled} ${isUnderACent(unitPrice) ? 'is' : sign}`,
+    working: `${formatAmount(quote.packPrice)} / ${formatExact(quote.packSize)}${scaled} ${unitPrice.isUnderACent ? 'is' : sign}`,
     result: `${formatUnitPrice(unitPrice, formatAmount)} ${formatPer(unitPrice, unit)}`,
     note: 'For reference: quotes are ranked by cost',
   };

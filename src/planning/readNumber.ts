@@ -59,14 +59,16 @@ export function readNumber(text: string, rule: NumberRule): Reading {
   return fault ? { fault } : { value: value.toNumber() };
 }
 
-const ENDINGS = ['', '1', '00', '000', '.0', ',0', ',000', '0,000', '00,000'];
+const ENDINGS = ['', '0', '1', '00', '000', '.0', ',0', ',000', '0,000', '00,000'];
 
 /** Whether typing on could still make this a valid number. */
 export function canBecomeValid(text: string, rule: NumberRule): boolean {
   const restOfSigns = (rule.signs ?? []).flatMap((sign) =>
     [...sign].map((_, index) => sign.slice(index)),
   );
-  return [...ENDINGS, ...restOfSigns].some((ending) => !readNumber(text + ending, rule).fault);
+  return [...ENDINGS, ...restOfSigns.flatMap((rest) => [rest, `${rest}1`])].some(
+    (ending) => !readNumber(text + ending, rule).fault,
+  );
 }
 
 /** A stored number as its field shows it. */

@@ -8,6 +8,8 @@ export interface UnitPrice {
   amount: Decimal;
   basis: number;
   isExact: boolean;
+  /** Not free, but less than 0.01. */
+  isUnderACent: boolean;
 }
 
 /** Compares by cross-multiplying, so nothing is rounded. */
@@ -29,14 +31,17 @@ export function unitBasis(packs: readonly Pack[]): number {
 export function unitPriceOf({ packSize, packPrice }: Pack, basis: number): UnitPrice {
   const price = decimal(packPrice).times(basis);
   const amount = divide(price, packSize, 2, 'nearest');
-  return { amount, basis, isExact: amount.times(packSize).eq(price) };
+  return {
+    amount,
+    basis,
+    isExact: amount.times(packSize).eq(price),
+    isUnderACent: price.gt(0) && price.times(100).lt(packSize),
+  };
 }
-
-export const isUnderACent = ({ amount, isExact }: UnitPrice): boolean => amount.eq(0) && !isExact;
 
 /** Only a free pack shows as zero. */
 export const formatUnitPrice = (price: UnitPrice, format: (amount: Decimal) => string): string =>
-  isUnderACent(price) ? `under ${format(decimal(0.01))}` : format(price.amount);
+  price.isUnderACent ? `under ${format(decimal(0.01))}` : format(price.amount);
 
 /** per kg, per 100 pcs. */
 export const formatPer = ({ basis }: UnitPrice, unit: string): string =>

@@ -9,7 +9,10 @@ export async function memorySqlite(file?) {
     exec: async (script) => void database.exec(script),
     query: async (statement, params = []) => database.exec(statement, params)[0]?.values ?? [],
     close: async () => {},
-    /** The bytes of the file. This reopens the connection, so an open transaction is lost. */
-    file: () => database.export(),
+    /** The bytes of the file as a kill would leave them: an open transaction is lost. */
+    file() {
+      database.exec('SAVEPOINT ending; ROLLBACK');
+      return database.export();
+    },
   };
 }

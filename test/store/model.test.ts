@@ -1,0 +1,163 @@
+import fc from 'fast-check';
+import { isActive } from '@/planning/lifecycle';
+import { Refusal } from '@/planning/Refusal';
+import { startApp, startWithBathroom, withoutDate } from '../support/app';
+import { money, name, quantity, text, waste } from '../support/arbitraries';
+import { aBatch, aLine, aMaterial, SEEDED } from '../support/inputs';
+
+const project = (step) => ({
+  name: step.name,
+  currencyCode: step.pick % 2 ? 'EUR' : 'USD',
+  budget: step.money,
+});
+const material = (step) =>
+  aMaterial({
+    name: step.name,
+    unit: step.name,
+    requiredQty: step.quantity,
+    wastePct: step.waste,
+    notes: step.note,
+  });
+const quote = (step) => ({
+  label: step.name,
+  packSize: step.quantity,
+  packPrice: step.money,
+  note: step.note,
+});
+const batch = (step, fields) =>
+  aBatch({ store: step.note, amountPaid: step.money, note: step.note, ...fields });
+
+/** Each gets the app, random values, and a project, material, quote and batch that exist, where any do. */
+const OPERATIONS = {
+  addProject: ({ actions }, step) => actions.saveProject(project(step)),
+  editProject: ({ actions }, step, { p }) => p && actions.saveProject(project(step), p.id),
+  move: ({ actions }, step, { p }) =>
+    p && actions.moveProject(p.id, ['complete', 'archive', 'reopen'][step.packs % 3]),
+  copy: ({ actions }, _, { p }) => p && actions.copyProject(p.id),
+  deleteProject: ({ actions }, _, { p }) => p && actions.deleteProject(p.id),
+  addMaterial: ({ actions }, step, { p }) => p && actions.saveMaterial(p.id, material(step)),
+  editMaterial: ({ actions }, step, { m }) =>
+    m && actions.saveMaterial(m.projectId, material(step), m.id),
+  deleteMaterial: ({ actions }, _, { m }) => m && actions.deleteMaterial(m),
+  addPhoto: (app, step, { m }) => m && app.addPhotos(m, `photo ${step.packs}`),
+  deletePhoto: ({ actions }, _, { m }) => m && actions.changePhotos(m, (photos) => photos.slice(1)),
+  addQuote: ({ actions }, step, { m }) => m && actions.saveQuote(m, quote(step)),
+  editQuote: ({ actions }, step, { m, q }) => q && actions.saveQuote(m, quote(step), q.id),
+  select: ({ actions }, _, { m, q }) => m && actions.selectQuote(m, q?.id ?? null),
+  deleteQuote: ({ actions }, _, { m, q }) => q && actions.deleteQuote(m, q.id),
+  addBatch: ({ actions }, step, { m, q }) =>
+    m &&
+    actions.saveBatch(
+      m.projectId,
+      batch(step, { lines: [aLine(m.id, step.packs, step.quantity, q?.id)] }),
+    ),
+  editBatch: ({ actions, library }, step, { b }) =>
+    b &&
+    library.withoutSweep(async () => {
+      const receipt = {
+        id: b.id,
+        fileName: await library.store(btoa(step.packs)),
+        width: 1,
+        height: 1,
+        createdAt: '2027-01-05T10:00:00Z',
+      };
+      await actions.saveBatch(b.projectId, batch(step, { photos: [receipt] }), b.id);
+    }),
+  deleteBatch: ({ actions }, _, { b }) => b && actions.deleteBatch(b),
+};
+
+const names = Object.keys(OPERATIONS);
+const steps = fc.array(
+  fc.record({
+    operation: fc.constantFrom(
+      ...names,
+      ...names.filter((operation) => /add|select/.test(operation)),
+    ),
+    pick: fc.nat(),
+    packs: fc.integer({ min: 1, max: 9 }),
+    note: text(),
+    ...{ name, quantity, money, waste },
+  }),
+  { minLength: 40, maxLength: 60 },
+);
+
+const scaled = (value, places) => BigInt(value.toFixed(places).replace('.', ''));
+
+/** Planned and paid in cents, worked out in integers apart from the app's own arithmetic. */
+function expectedTotals({ materials, quotes, batches }, projectId) {
+  let [planned, actual] = [0n, 0n];
+  for (const { requiredQty, wastePct, selectedQuoteId } of materials.filter(
+    (row) => row.projectId === projectId,
+  )) {
+    const chosen = quotes.find(({ id }) => id === selectedQuoteId);
+    if (!chosen) continue;
+    const needed = scaled(requiredQty, 4) * (10_000n + scaled(wastePct, 2));
+    const size = scaled(chosen.packSize, 4) * 10_000n;
+    const packs = needed / size + ((needed % size) * 10n ** 9n > size || needed < size ? 1n : 0n);
+    planned += packs * scaled(chosen.packPrice, 2);
+  }
+  for (const row of batches) if (row.projectId === projectId) actual += scaled(row.amountPaid, 2);
+  return [planned, actual];
+}
+
+/** Every project as a fresh start would read it. Where a copy came from is not shown, and so left out. */
+async function storedPlans(device) {
+  const fresh = await startApp(device);
+  for (const { id } of fresh.store.getState().projects) await fresh.actions.loadProject(id);
+  return plansOf(fresh);
+}
+
+const plansOf = ({ store }) =>
+  JSON.parse(
+    JSON.stringify(Object.fromEntries(store.getState().plans), (key, value) =>
+      key === 'copiedFromId' ? undefined : value,
+    ),
+  );
+
+test('random sequences of every operation keep the data sound, and it survives a backup unchanged', async () => {
+  const succeeded = new Set();
+  await fc.assert(
+    fc.asyncProperty(steps, async (sequence) => {
+      const app = await startWithBathroom();
+      for (const step of sequence) {
+        const rows = await app.records();
+        const pick = (list) => list[step.pick % list.length];
+        const [p, m, b] = [rows.projects, rows.materials, rows.batches].map(pick);
+        const q = pick(rows.quotes.filter(({ materialId }) => materialId === m?.id));
+        const before = plansOf(app);
+
+        await OPERATIONS[step.operation](app, step, { p, m, q, b })?.then(
+          () => succeeded.add(step.operation),
+          (error) => expect(error).toBeInstanceOf(Refusal),
+        );
+        await app.library.sweep();
+
+        const records = await app.records();
+        const after = await storedPlans(app.device);
+        expect(plansOf(app)).toEqual(after);
+        expect(await app.device.sqlite.query('PRAGMA foreign_key_check')).toEqual([]);
+        expect(app.photoFiles()).toEqual(
+          [...new Set(records.images.map(({ fileName }) => fileName))].sort(),
+        );
+        for (const { id } of records.projects) {
+          const { planned, actual } = app.plan(id).totals;
+          expect([planned, actual].map((total) => scaled(total, 2)).join()).toBe(
+            expectedTotals(records, id).join(),
+          );
+        }
+        for (const [id, plan] of Object.entries(before)) {
+          const isTarget = id === p?.id && ['move', 'deleteProject'].includes(step.operation);
+          if (!isActive(plan.project) && !isTarget) expect(after[id]).toEqual(plan);
+        }
+      }
+
+      const backup = await app.exportText();
+      const otherPhone = await startApp();
+      await otherPhone.restore(backup);
+      expect(withoutDate(await otherPhone.exportText())).toBe(withoutDate(backup));
+      expect(await otherPhone.records()).toEqual(await app.records());
+    }),
+    { ...SEEDED, numRuns: 12, endOnFailure: true },
+  );
+  expect([...succeeded].sort()).toEqual([...names].sort());
+});
