@@ -13,11 +13,25 @@ const NOUNS: Record<Kind, string> = {
 
 const LONGEST_NAME = 40;
 
-/** Names a record that may be malformed: Material 3 (“Grout”). */
-export function describeRecord(kind: Kind, index: number, record: unknown): string {
-  const { name, label, store, date }: Record<string, unknown> = Object(record);
+/** A backup's lists, which may be malformed in any way. */
+type Lists = Partial<Record<Kind, unknown>>;
+type Fields = Record<string, unknown>;
+
+const fieldsIn = (list: unknown): Fields[] => (Array.isArray(list) ? list.map(Object) : []);
+
+function nameOf({ name, label, store, date }: Fields = {}): string | false {
   const known = name || label || store || date;
-  return `${NOUNS[kind]} ${index + 1}${typeof known === 'string' ? ` (“${known.slice(0, LONGEST_NAME)}”)` : ''}`;
+  return typeof known === 'string' && `“${known.slice(0, LONGEST_NAME)}”`;
+}
+
+/** Material 3 (“Grout”), or Image 1 (of “Grout”). */
+export function describeRecord(lists: Lists, kind: Kind, index: number): string {
+  const record = fieldsIn(lists[kind])[index];
+  const owners =
+    kind === 'images' ? [...fieldsIn(lists.materials), ...fieldsIn(lists.batches)] : [];
+  const owner = nameOf(owners.find(({ id }) => id === record?.ownerId));
+  const name = owner ? `of ${owner}` : nameOf(record);
+  return `${NOUNS[kind]} ${index + 1}${name ? ` (${name})` : ''}`;
 }
 
 /** Says whose an image is: A photo of Floor tiles, in Bathroom refit. */

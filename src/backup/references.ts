@@ -13,7 +13,7 @@ export function checkReferences(records: Records): void {
   function check<K extends Kind>(kind: K, faultIn: (record: RecordOf<K>) => Fault) {
     records[kind].forEach((record, index) => {
       const fault = faultIn(record);
-      if (fault) throw new Refusal(`${describeRecord(kind, index, record)} ${fault}.`);
+      if (fault) throw new Refusal(`${describeRecord(records, kind, index)} ${fault}.`);
     });
   }
 

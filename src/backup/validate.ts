@@ -52,7 +52,7 @@ export function recordsIn(json: Json): Records {
       const result = schema.safeParse(item);
       if (result.success) return result.data;
       throw new Refusal(
-        `${describeRecord(kind, index, item)} ${describeIssue(result.error.issues[0])}.`,
+        `${describeRecord(json, kind, index)} ${describeIssue(result.error.issues[0])}.`,
       );
     });
   }

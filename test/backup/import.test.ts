@@ -1,0 +1,189 @@
+import { Buffer } from 'node:buffer';
+import { readFileSync } from 'node:fs';
+import { Cancelled } from '@/backup/job';
+import { fileOf } from '../fakes/backupPicker';
+import { unwatched, startApp, startWithBathroom } from '../support/app';
+
+const FORMAT_1 = readFileSync('test/fixtures/format-1.backup.json', 'utf8');
+const backup = JSON.parse(FORMAT_1);
+
+function edited(edit) {
+  const copy = JSON.parse(FORMAT_1);
+  edit(copy);
+  return JSON.stringify(copy);
+}
+
+const reversedKeys = (_, value) =>
+  value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+const escaped = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+test.each(
+  Object.entries({
+    'as it was frozen': FORMAT_1,
+    'indented with tabs and CRLF': JSON.stringify(backup, null, '\t').replaceAll('\n', '\r\n'),
+    'with keys reversed and images first': JSON.stringify(backup, reversedKeys),
+    'after a BOM and blank lines': `\ufeff\n ${FORMAT_1}\n\n`,
+    'with escapes': FORMAT_1.replaceAll('/', '\\/').replace(/[²+gd]/g, escaped),
+    'with upper-case hashes': edited(({ images }) =>
+      images.forEach((image) => (image.sha256 = image.sha256.toUpperCase())),
+    ),
+    'with unknown keys': edited(
+      (b) => (b.extra = b.projects[0].extra = b.images[0].extra = [{ images: [{ data: '}' }] }]),
+    ),
+    'with a path for a file name': edited(
+      ({ images }) => (images[0].fileName = '../../SQLite/wholepack.db'),
+    ),
+    'with times in another zone': FORMAT_1.replaceAll('09:00:00.000Z', '10:00:00+01:00'),
+  }),
+)('format 1 opens whole %s', async (_, content) => {
+  const app = await startApp();
+  await app.restore(content);
+  const { formatVersion, appSchema, exportedAt, images, ...lists } = backup;
+  expect(await app.records()).toEqual({
+    ...lists,
+    images: images.map(({ data, sha256, ...image }) => ({ ...image, fileName: `${sha256}.jpg` })),
+  });
+  for (const { sha256, data } of images)
+    expect(await app.library.readIntact(`${sha256}.jpg`)).toBe(data);
+  expect(app.photoFiles()).toHaveLength(2);
+});
+
+test('an unknown currency code still opens', async () => {
+  const app = await startApp();
+  await app.restore(edited(({ projects }) => (projects[0].currencyCode = 'ZZZ')));
+  expect(app.store.getState().projects[0].currencyCode).toBe('ZZZ');
+});
+
+const REFUSED = [
+  ['This file is empty.', () => ' \n'],
+  ['This file is not a Wholepack backup.', () => '%PDF-1.7 {'],
+  ['This file is not a Wholepack backup.', () => '{}'],
+  ['This file is not a Wholepack backup.', () => '[1]'],
+  ['not UTF-8 text', () => Buffer.from(FORMAT_1, 'latin1')],
+  ['cut off', () => FORMAT_1.slice(0, -2000)],
+  ['not valid JSON', () => FORMAT_1.replace('"name"', 'name')],
+  ['not valid JSON', () => `${FORMAT_1} and more`],
+  ['nested more than 32', () => `{"extra":${'['.repeat(32)}`],
+  ['at most 100,000 records', () => `{"lines":[${'{},'.repeat(100_001)}`],
+  ['at most 32,000,000 characters', () => `{"lines":[${`{"a":"${'x'.repeat(1e6)}"},`.repeat(32)}`],
+  ['at most 32,000,000 characters', () => `{"extra":"${'x'.repeat(32.1e6)}`],
+  ...[
+    ['newer version of Wholepack', (b) => (b.formatVersion = 2)],
+    ['newer version of Wholepack', (b) => (b.appSchema = 99)],
+    ['unknown format version', (b) => (b.formatVersion = 0)],
+    ['no valid export date', (b) => delete b.exportedAt],
+    ['no list of lines', (b) => delete b.lines],
+    [
+      'Image 1 (of “Floor tiles”) is damaged: its picture does not match its hash.',
+      (b) => (b.images[0].sha256 = b.images[1].sha256),
+    ],
+    [
+      'Image 2 (of “Brindlow DIY”) is damaged',
+      (b) => (b.images[1].data = b.images[1].data.replace('A', 'B')),
+    ],
+    ['Image 1 (of “Floor tiles”) is damaged', (b) => delete b.images[0].data],
+    ['at most 12 MB', (b) => (b.images[0].data = 'A'.repeat(16 * 2 ** 20 + 4))],
+    [
+      'Quote 2 (“Quarnby Trade”) has the same id as an earlier one.',
+      (b) => (b.quotes[1].id = b.quotes[0].id),
+    ],
+    [
+      'Quote 1 (“Brindlow DIY”) has no valid pack size: expected a number above 0.',
+      (b) => (b.quotes[0].packSize = 0),
+    ],
+    [
+      'Material 1 (“Tile adhesive”) has no valid waste allowance: expected at most 100.',
+      (b) => (b.materials[0].wastePct = 101),
+    ],
+    [
+      'Purchase 1 (“Tessaly Tile Yard”) has no valid date.',
+      (b) => (b.batches[0].date = '12/12/2026'),
+    ],
+    ['Project 2 is not a record.', (b) => (b.projects[1] = null)],
+    [
+      'Project 1 (“Bathroom refit”) refers to a project that is missing',
+      (b) => (b.projects[0].copiedFromId = 'x'),
+    ],
+    ['Material 1 (“Tile adhesive”) refers to a project that is missing', (b) => b.projects.shift()],
+    ['Material 1 (“Tile adhesive”) refers to a quote that is missing', (b) => b.quotes.shift()],
+    [
+      'Quote 2 (“Quarnby Trade”) refers to a material that is missing',
+      (b) => (b.quotes[1].materialId = 'x'),
+    ],
+    [
+      'Purchase 1 (“Tessaly Tile Yard”) refers to a project that is missing',
+      (b) => (b.batches[0].projectId = 'x'),
+    ],
+    ['Purchase line 1 refers to a purchase that is missing', (b) => b.batches.shift()],
+    ['Image 1 refers to a material that is missing', (b) => (b.images[0].ownerId = 'x')],
+    [
+      'Material 2 (“Floor tiles”) refers to a quote of another material',
+      (b) => (b.materials[1].selectedQuoteId = b.quotes[0].id),
+    ],
+    [
+      'Purchase line 1 refers to a quote of another material',
+      (b) => (b.lines[0].quoteId = b.quotes[0].id),
+    ],
+    [
+      'Purchase line 1 refers to a material of another project',
+      (b) => (b.lines[0].materialId = b.materials.at(-1).id),
+    ],
+    [
+      'is one more than the 10',
+      (b) => b.images.push(...[...'0123456789'].map((id) => ({ ...b.images[0], id }))),
+    ],
+  ].map(([reason, edit]) => [reason, () => edited(edit)]),
+];
+
+test.each(REFUSED)('refused, with nothing changed: %s', async (reason, content) => {
+  const app = await startWithBathroom();
+  await app.addPhotos(app.material, 'mine');
+  const state = async () => [
+    await app.records(),
+    app.photoFiles(),
+    await app.backups.holdings(),
+    await app.device.files.snapshots.list(),
+  ];
+  const before = await state();
+  await expect(app.restore(content())).rejects.toMatchObject({
+    name: 'Refusal',
+    message: expect.stringContaining(reason),
+  });
+  expect(await state()).toEqual(before);
+});
+
+test('a file larger than the free space is refused unopened', async () => {
+  const { backups, device } = await startApp();
+  device.files.freeSpace = async () => 999;
+  const file = { size: 1000, open: jest.fn() };
+  await expect(backups.importFile(file, unwatched(), jest.fn())).rejects.toThrow(/free space/);
+  expect(file.open).not.toHaveBeenCalled();
+});
+
+test('the preview counts both sides, and declining it leaves nothing', async () => {
+  const { backups, records, photoFiles } = await startWithBathroom();
+  const before = await records();
+  const decline = jest.fn(async () => false);
+  expect(await backups.importFile(fileOf(FORMAT_1), unwatched(), decline)).toBe(false);
+  expect(decline).toHaveBeenCalledWith({
+    exportedAt: '2027-01-06T18:30:00.000Z',
+    incoming: { projects: 4, materials: 18, batches: 4, images: 2 },
+    present: { counts: { projects: 1, materials: 1, batches: 0, images: 0 }, restoredAt: null },
+  });
+  expect([await records(), photoFiles()]).toEqual([before, []]);
+});
+
+test('Cancel stops the reading, and the photos read so far go', async () => {
+  const { backups, library, photoFiles } = await startApp();
+  const controller = new AbortController();
+  const { store } = library;
+  library.store = (data) => store(data).finally(() => controller.abort());
+  await expect(
+    backups.importFile(
+      fileOf(FORMAT_1),
+      { signal: controller.signal, onProgress: () => {} },
+      jest.fn(),
+    ),
+  ).rejects.toThrow(Cancelled);
+  expect(photoFiles()).toEqual([]);
+});
