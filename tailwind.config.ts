@@ -15,8 +15,8 @@ const rem = (points: number) => `${points / 16}rem`;
 export default {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   presets: [nativewind],
-  // `font-bold` names a family here.
-  corePlugins: { fontWeight: false },
+  // `font-bold` names a family here, and React Native's views need no CSS reset.
+  corePlugins: { fontWeight: false, preflight: false },
   theme: {
     colors: {
       transparent: 'transparent',

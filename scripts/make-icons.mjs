@@ -10,7 +10,6 @@ const ICONS = {
   'adaptive-icon': { size: 1024, css: PACKS_ONLY },
   'monochrome-icon': { size: 1024, css: `${PACKS_ONLY} rect { fill: white }` },
   splash: { size: 512 },
-  favicon: { size: 48 },
 };
 
 const mark = await readFile('assets/mark.svg', 'utf8');
@@ -21,4 +20,5 @@ for (const [name, { size, css = '', isOpaque }] of Object.entries(ICONS)) {
   await page.screenshot({ path: `assets/${name}.png`, omitBackground: !isOpaque });
 }
 await browser.close();
+// The pages use the mark itself as their favicon.
 await copyFile('assets/mark.svg', 'site/mark.svg');

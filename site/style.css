@@ -64,7 +64,7 @@ main {
 }
 
 h1 {
-  font-size: 1.5rem;
+  font-size: min(1.5rem, 12vw);
   line-height: 1.2;
 }
 
@@ -115,7 +115,7 @@ b {
 
 .welcome h1 {
   margin: 12px 0 8px;
-  font-size: 2.125rem;
+  font-size: min(2.125rem, 13vw);
 }
 
 .lead {

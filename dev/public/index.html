@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Wholepack</title>
+    <link rel="icon" href="/site/mark.svg" />
     <style>
       :root {
         --css-interop-darkMode: media;
@@ -15,6 +16,7 @@
         height: 100%;
       }
       body {
+        margin: 0;
         overflow: hidden;
       }
       #root {

@@ -5,7 +5,8 @@ import { describeGap } from '@/planning/phrases';
 import { percentBought } from '@/planning/progress';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Lead, Spread } from '../ui/Spread';
-import { Caption, Figure } from '../ui/Text';
+import { Figure } from '../ui/Figure';
+import { Caption } from '../ui/Text';
 
 /** How much is needed, beside how much of it is bought. */
 export function MaterialNeed({ plan }: { plan: MaterialPlan }) {

@@ -46,7 +46,8 @@ export function PhotoImage({ fileName, locate, label, look }: PhotoImageProps) {
   return (
     <Image
       source={{ uri }}
-      alt={label}
+      accessibilityLabel={label}
+      accessible={isFull}
       contentFit={isFull ? 'contain' : 'cover'}
       // Zooming needs every pixel.
       allowDownscaling={!isFull}

@@ -101,7 +101,7 @@ export function PhotoPager({ noun, photos, page, locate, onTurn }: PhotoPagerPro
             onPress={() => zoomTo(Math.ceil(shownScale) - 1)}
           />
           <Text weight="semibold" color="on-hero" className="w-[3rem] text-center">
-            {shownScale}×
+            {`${shownScale}×`}
           </Text>
           <IconButton
             label="Zoom in"

@@ -37,7 +37,7 @@ export function PackStepper({
         />
       )}
       <View
-        className={`min-h-11 min-w-11 shrink justify-center border-b-2 ${message ? 'border-danger' : idleEdge}`}
+        className={`min-h-12 min-w-11 shrink justify-center border-b-2 ${message ? 'border-danger' : idleEdge}`}
       >
         {/* An input does not grow with its text, so an unseen copy of the text gives it its width. */}
         <Text

@@ -5,7 +5,8 @@ import type { BatchEntry, Line } from '@/planning/records';
 import { Card, RowsCard } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { Lead, Spread } from '../ui/Spread';
-import { Caption, Figure, Text } from '../ui/Text';
+import { Figure } from '../ui/Figure';
+import { Caption, Text } from '../ui/Text';
 
 function LineRecord({ line, plan }: { line: Line; plan: ProjectPlan }) {
   const material = findMaterial(plan, line.materialId)?.material;

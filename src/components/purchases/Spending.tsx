@@ -6,7 +6,8 @@ import { FindingLine } from '../projects/FindingLine';
 import { Card } from '../ui/Card';
 import { Meter } from '../ui/Meter';
 import { Spread } from '../ui/Spread';
-import { Caption, Figure } from '../ui/Text';
+import { Figure } from '../ui/Figure';
+import { Caption } from '../ui/Text';
 import { View } from 'react-native';
 
 /** What was paid, against the plan and the forecast. */

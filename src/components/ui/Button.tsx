@@ -3,11 +3,11 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const VARIANTS = {
-  solid: { box: 'rounded-button bg-accent', color: 'on-accent' },
-  floating: { box: 'rounded-full bg-accent shadow-lg', color: 'on-accent' },
-  tint: { box: 'rounded-button bg-accent-tint', color: 'accent' },
-  danger: { box: 'rounded-button bg-danger-tint', color: 'danger' },
-  disabled: { box: 'rounded-button bg-divider', color: 'muted' },
+  solid: { box: 'rounded-button px-3 py-2 bg-accent', color: 'on-accent' },
+  floating: { box: 'rounded-full bg-accent px-5 py-4 shadow-lg', color: 'on-accent' },
+  tint: { box: 'rounded-button px-3 py-2 bg-accent-tint', color: 'accent' },
+  danger: { box: 'rounded-button px-3 py-2 bg-danger-tint', color: 'danger' },
+  disabled: { box: 'rounded-button px-3 py-2 bg-divider', color: 'muted' },
 } as const;
 
 export interface ButtonProps {
@@ -37,7 +37,7 @@ export function Button({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`max-w-full flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${isCompact ? 'min-h-11 px-3' : 'min-h-[50px] px-5'} ${box} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 active:opacity-70 ${isCompact ? 'min-h-11' : 'min-h-[50px]'} ${box} ${className}`}
     >
       {icon && <Icon name={icon} color={color} />}
       <Text

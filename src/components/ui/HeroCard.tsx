@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { Caption, Figure } from './Text';
+import { Figure } from './Figure';
+import { Caption } from './Text';
 
 interface HeroCardProps extends PropsWithChildren {
   label: string;

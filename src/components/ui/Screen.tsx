@@ -1,6 +1,7 @@
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReportFooterHeight } from './footerHeights';
 
 /** The page. It keeps its children clear of the status bar, the home bar and any notch. */
 export function Screen({
@@ -28,13 +29,17 @@ export function ScreenBody({ children }: PropsWithChildren) {
 }
 
 /** The bar for a screen's main actions. Its ground runs on under the home bar. */
-export function ScreenFooter(props: Pick<ViewProps, 'children' | 'onLayout'>) {
+export function ScreenFooter({ children }: PropsWithChildren) {
+  const [height, setHeight] = useState(0);
+  useReportFooterHeight(height);
   const { bottom } = useSafeAreaInsets();
   return (
     <View
       className="flex-row flex-wrap gap-2.5 border-t border-divider bg-card px-4 pt-3"
       style={{ marginBottom: -bottom, paddingBottom: bottom + 12 }}
-      {...props}
-    />
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height - bottom)}
+    >
+      {children}
+    </View>
   );
 }

@@ -19,7 +19,7 @@ const SIZES = {
 
 const WEIGHTS = { regular: 'font-regular', semibold: 'font-semibold', bold: 'font-bold' };
 
-const COLORS = {
+export const COLORS = {
   ink: 'text-ink',
   muted: 'text-muted',
   accent: 'text-accent',
@@ -70,14 +70,4 @@ export function Span({
   children,
 }: Pick<TextProps, 'weight' | 'color' | 'children'>) {
   return <NativeText className={`${WEIGHTS[weight]} ${COLORS[color]}`}>{children}</NativeText>;
-}
-
-/** A screen's main figure. A long one steps down in size to stay on its line. */
-export function Figure({ children, ...props }: TextProps & { children: string }) {
-  const size = children.length <= 11 ? 'display' : children.length <= 14 ? 'title' : 'figure';
-  return (
-    <Text size={size} weight="bold" {...props}>
-      {children}
-    </Text>
-  );
 }

@@ -1,18 +1,21 @@
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useTallestFooter } from './footerHeights';
 import { Text } from './Text';
 import { useMotionDuration } from './useMotionDuration';
 
-const FOOTER_CLEARANCE = 84;
+/** Clears a floating button, where there is no footer. */
+const LEAST_CLEARANCE = 84;
+const GAP = 8;
 
 /** Stands just above the footer, wherever the keyboard has put that. Touches pass through it. */
 function Pill({ message }: { message?: string }) {
   const { bottom } = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const footer = useTallestFooter();
   const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const marginBottom = Math.max(bottom, keyboard) + FOOTER_CLEARANCE * Math.max(1, fontScale);
+  const marginBottom = Math.max(bottom, keyboard) + Math.max(LEAST_CLEARANCE, footer + GAP);
   return (
     <View
       role="status"

@@ -68,7 +68,7 @@ export function HostedPage({ source: { siteUrl, View: PageView }, page }: Hosted
                       icon="refresh"
                       variant="tint"
                       onPress={() => setStatus(start)}
-                      className="my-1"
+                      className="my-1 min-w-28"
                     />
                   </Card>
                 )}
