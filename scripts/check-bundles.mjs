@@ -7,8 +7,9 @@ const read = (path) => JSON.parse(readFileSync(`dist/${path}`, 'utf8'));
 
 for (const [platform, { bundle, assets }] of Object.entries(read('metadata.json').fileMetadata)) {
   const { sources } = read(`${bundle}.map`);
-  if (!sources.some((source) => /^\/?src\/App\.tsx$/.test(source)))
+  if (!sources.some((source) => /^\/?src\/App\.tsx$/.test(source))) {
     throw new Error(`The ${platform} source map does not list the app's files as expected.`);
+  }
   const banned = sources.filter((source) => BANNED.test(source));
   if (banned.length > 0) throw new Error(`The ${platform} bundle holds ${banned.join(', ')}`);
 

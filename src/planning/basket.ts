@@ -46,7 +46,7 @@ export function lineFor({ material, shortage }: MaterialPlan, quote: Quote | nul
   return {
     materialId: material.id,
     quoteId: quote?.id ?? null,
-    packsBought: fieldText(Math.max(1, packs)),
+    packsBought: fieldText(Math.min(PACKS.max, Math.max(1, packs))),
     packSize: fieldText(quote?.packSize),
     linePrice: '',
   };

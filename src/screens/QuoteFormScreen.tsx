@@ -14,7 +14,8 @@ interface QuoteEditorProps extends Pick<ScreenProps<'QuoteForm'>, 'route'> {
 function QuoteEditor({ route, onAddAnother }: QuoteEditorProps) {
   const { projectId, materialId, quoteId } = route.params;
   const { actions } = useRuntime();
-  const plan = usePlan(projectId);
+  // Kept as it was on opening: once saved, a new quote would be its own rival.
+  const [plan] = useState(usePlan(projectId));
   const { material } = useMaterialPlan(plan, materialId);
   const currency = plan.project.currencyCode;
 

@@ -44,6 +44,15 @@ async function materialPatch(tx: Transaction, projectId: string, id: string): Pr
   return ({ materials }) => ({ materials: withRecord(materials, id, material) });
 }
 
+/** Keeps the very same quotes, so that their comparison is not worked out or drawn again. */
+const selectionPatch =
+  (id: string, selectedQuoteId: string | null): Patch =>
+  ({ materials }) => ({
+    materials: materials.map((material) =>
+      material.id === id ? { ...material, selectedQuoteId } : material,
+    ),
+  });
+
 async function batchPatch(tx: Transaction, projectId: string, id: string): Promise<Patch> {
   const [batch] = await readBatches(tx, projectId, id);
   return ({ batches }) => ({ batches: withRecord(batches, id, batch) });
@@ -120,7 +129,11 @@ export function createActions(database: Database, store: ProjectStore, sweep: ()
     saveQuote: (material: Material, input: QuoteInput, id?: string) =>
       changeMaterial(material, (tx) => saveQuote(tx, material, input, id)),
     selectQuote: (material: Material, id: string | null) =>
-      changeMaterial(material, (tx) => selectQuote(tx, material, id)),
+      change(
+        material.projectId,
+        (tx) => selectQuote(tx, material, id),
+        async () => selectionPatch(material.id, id),
+      ),
     deleteQuote: (material: Material, id: string) =>
       change(
         material.projectId,

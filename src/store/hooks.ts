@@ -1,8 +1,10 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, use, useDeferredValue, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { MaterialPlan } from '@/planning/materialPlan';
 import { findMaterial, type ProjectPlan } from '@/planning/projectPlan';
 import type { Project } from '@/planning/records';
+import type { ProjectState } from './projectStore';
 import type { Runtime } from './runtime';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
@@ -13,15 +15,20 @@ export function useRuntime(): Runtime {
   return runtime;
 }
 
+/** A covered screen catches up once the one in view has been drawn. */
+function useProjectState<T>(select: (state: ProjectState) => T): T {
+  const value = useStore(useRuntime().store, select);
+  const deferred = useDeferredValue(value);
+  return useIsFocused() ? value : deferred;
+}
+
 /** In order of entry. */
 export function useProjects(): Project[] {
-  return useStore(useRuntime().store, (state) => state.projects);
+  return useProjectState((state) => state.projects);
 }
 
 export function useLoadedPlan(projectId: string | undefined): ProjectPlan | undefined {
-  return useStore(useRuntime().store, (state) =>
-    projectId ? state.plans.get(projectId) : undefined,
-  );
+  return useProjectState((state) => (projectId ? state.plans.get(projectId) : undefined));
 }
 
 /** Reads the project's contents if nothing has yet. Undefined until they are there. */

@@ -49,8 +49,10 @@ test('the phone entry gets from Welcome to a comparison', async () => {
 
   expect(await see('DIY (5 kg) is €12.00 cheaper for this job.')).toBeOnTheScreen();
   const [small, large] = screen.getAllByTestId('quote-card').map(within);
-  for (const text of ['6 packs', '€48.00', '4.7 kg surplus', 'Lowest project cost'])
+  for (const text of ['6 packs', '€48.00', '4.7 kg surplus', 'Lowest project cost']) {
     expect(small.getByText(text)).toBeOnTheScreen();
-  for (const text of ['2 packs', '€60.00', '14.7 kg surplus', 'Lowest unit price'])
+  }
+  for (const text of ['2 packs', '€60.00', '14.7 kg surplus', 'Lowest unit price']) {
     expect(large.getByText(text)).toBeOnTheScreen();
+  }
 });

@@ -18,8 +18,9 @@ afterAll(() => rmSync(folder, { recursive: true }));
 
 describe('the native projects that Expo generates', () => {
   beforeAll(() => {
-    for (const path of ['app.json', 'package.json', 'assets', 'plugins'])
+    for (const path of ['app.json', 'package.json', 'assets', 'plugins']) {
       cpSync(path, join(folder, path), { recursive: true });
+    }
     symlinkSync(resolve('node_modules'), join(folder, 'node_modules'), 'junction');
     const { status, stderr } = node(
       [resolve('node_modules/expo/bin/cli'), 'prebuild', '--no-install'],

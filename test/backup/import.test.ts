@@ -43,8 +43,9 @@ test.each(
     ...lists,
     images: images.map(({ data, sha256, ...image }) => ({ ...image, fileName: `${sha256}.jpg` })),
   });
-  for (const { sha256, data } of images)
+  for (const { sha256, data } of images) {
     expect(await app.library.readIntact(`${sha256}.jpg`)).toBe(data);
+  }
   expect(app.photoFiles()).toHaveLength(2);
 });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { JsonSplitter } from '@/backup/splitJson';
 import { text } from '../support/arbitraries';
 import { SEEDED } from '../support/inputs';

@@ -46,8 +46,9 @@ test.each([
   ['library', 'ERR_USER_REJECTED_PERMISSIONS', 'denied'],
   ['library', 'ERR_FAILED_TO_READ_IMAGE', 'ERR_FAILED_TO_READ_IMAGE'],
 ])('the %s failing with %s gives %s', async (origin, code, expected) => {
-  for (const launch of [picker.launchCameraAsync, picker.launchImageLibraryAsync])
+  for (const launch of [picker.launchCameraAsync, picker.launchImageLibraryAsync]) {
     launch.mockRejectedValue(coded(code));
+  }
   expect(await source.pick(origin, 1).catch((error) => error.code)).toBe(expected);
 });
 

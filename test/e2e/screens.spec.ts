@@ -7,8 +7,9 @@ import { expect, test } from './support/test';
 function extreme() {
   const backup = structuredClone(household);
   const stretch = (text, length) => text.padEnd(length - 1, ' and Wide Words').concat('W');
-  for (const project of backup.projects)
+  for (const project of backup.projects) {
     Object.assign(project, { name: stretch(project.name, 80), budget: 1e9, currencyCode: 'CHF' });
+  }
   for (const material of backup.materials) {
     Object.assign(material, {
       name: stretch(material.name, 80),
@@ -16,10 +17,12 @@ function extreme() {
       unit: 'square yards',
     });
   }
-  for (const quote of backup.quotes)
+  for (const quote of backup.quotes) {
     Object.assign(quote, { label: stretch(quote.label, 60), packPrice: 1e9 });
-  for (const batch of backup.batches)
+  }
+  for (const batch of backup.batches) {
     Object.assign(batch, { store: stretch(batch.store, 60), amountPaid: 1e9 });
+  }
   return backup;
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatMoney } from '@/planning/format';
 import { betterSwitch } from '@/planning/materialPlan';
 import { describeSwitch } from '@/planning/phrases';

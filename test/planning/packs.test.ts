@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { decimal } from '@/planning/decimal';
 import { cover, neededFor, packsFor, withOneFewer } from '@/planning/packs';
 import { percentBought } from '@/planning/progress';

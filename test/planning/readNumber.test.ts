@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatMoney } from '@/planning/format';
 import { MONEY, moneyIn, PACKS, QUANTITY, quantityIn, WASTE } from '@/planning/numberRules';
 import { canBecomeValid, fieldText, moneyText, readNumber } from '@/planning/readNumber';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isActive } from '@/planning/lifecycle';
 import { Refusal } from '@/planning/Refusal';
 import { startApp, startWithBathroom, withoutDate } from '../support/app';

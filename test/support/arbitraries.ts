@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** Decimals with these places up to a maximum, half of them of an everyday size. */
 const decimals = (places, least, most) =>

@@ -23,12 +23,13 @@ export function BudgetMeter({ plan: { project, totals }, on }: BudgetMeterProps)
   const look = LOOKS[on];
   const whole = max(project.budget, max(totals.planned, totals.actual));
   const budgetShare = share(project.budget, whole);
+  const withinBudget = (part: number) => Math.min(budgetShare, part);
   return (
     <Meter
       trackClassName={whole.gt(project.budget) ? look.over : look.track}
       fills={[
-        { share: Math.min(budgetShare, share(totals.planned, whole)), className: look.planned },
-        { share: Math.min(budgetShare, share(totals.actual, whole)), className: look.paid },
+        { share: withinBudget(share(totals.planned, whole)), className: look.planned },
+        { share: withinBudget(share(totals.actual, whole)), className: look.paid },
       ]}
     />
   );

@@ -1,17 +1,14 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { outlookWith, quotedEstimate } from '@/planning/basket';
 import type { BatchValues } from '@/planning/forms';
-import { describeEffect } from '@/planning/phrases';
 import type { ProjectPlan } from '@/planning/projectPlan';
 import type { BatchEntry } from '@/planning/records';
 import { storesOf } from '@/planning/shopping';
-import { RowsCard } from '../ui/Card';
 import type { Form } from '../ui/form/useField';
 import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
 import { AmountPaid } from './AmountPaid';
+import { BasketLines } from './BasketLines';
 import { DateAndStore } from './DateAndStore';
-import { LineFields } from './LineFields';
 import { StillToBuyChips } from './StillToBuyChips';
 
 interface PurchaseFieldsProps {
@@ -25,6 +22,7 @@ export function PurchaseFields({ form, plan, batch }: PurchaseFieldsProps) {
   const currency = plan.project.currencyCode;
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
   const basket = useWatch({ control: form.control, name: 'lines' });
+  const stores = storesOf(plan);
   const outlook = outlookWith(basket, plan.materials, batch?.lines ?? []);
   return (
     <>
@@ -35,31 +33,15 @@ export function PurchaseFields({ form, plan, batch }: PurchaseFieldsProps) {
         currency={currency}
         autoFocus={!batch}
       />
-      <DateAndStore form={form} stores={storesOf(plan)} />
+      <DateAndStore form={form} stores={stores} />
       <Section title="What you bought">
-        <RowsCard>
-          {fields.map(({ id, materialId }, index) => {
-            const after = outlook.get(materialId);
-            return (
-              after && (
-                <LineFields
-                  key={id}
-                  form={form}
-                  index={index}
-                  material={after.material}
-                  effect={describeEffect(after, after.material.unit)}
-                  currency={currency}
-                  onRemove={remove}
-                />
-              )
-            );
-          })}
-          {fields.length === 0 && (
-            <Text size="label" color="muted" className="py-3.5">
-              No lines yet. A delivery or a fee can be saved without any.
-            </Text>
-          )}
-        </RowsCard>
+        <BasketLines
+          form={form}
+          lines={fields}
+          outlook={outlook}
+          currency={currency}
+          onRemove={remove}
+        />
       </Section>
       {outlook.size > 0 && (
         <StillToBuyChips

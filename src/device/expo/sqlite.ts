@@ -1,19 +1,28 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '../sqlite';
+
+/** Statements with more parameters are bulk inserts, whose text seldom comes again. */
+const MOST_PARAMS_TO_KEEP = 16;
 
 export async function connectExpoSqlite(): Promise<SqlConnection> {
   const database = await openDatabaseAsync('wholepack.db');
+  // Each call crosses to native code, and a kept statement needs half as many.
+  const kept = new Map<string, SQLiteStatement>();
   return {
     exec: (script) => database.execAsync(script),
     close: () => database.closeAsync(),
     async query(source, params) {
-      const statement = await database.prepareAsync(source);
+      const idle = kept.get(source);
+      kept.delete(source);
+      const statement = idle ?? (await database.prepareAsync(source));
       try {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
-        return await result.getAllAsync();
+        const rows = await result.getAllAsync();
+        if (params.length <= MOST_PARAMS_TO_KEEP && !kept.has(source)) kept.set(source, statement);
+        return rows;
       } finally {
         // Finalizing a failed statement fails too, which would hide the first error.
-        await statement.finalizeAsync().catch(() => undefined);
+        if (kept.get(source) !== statement) await statement.finalizeAsync().catch(() => undefined);
       }
     },
   };

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { PacksPicture } from '@/components/brand/PacksPicture';
 import { QuoteCard } from '@/components/quotes/QuoteCard';
@@ -26,7 +27,11 @@ export function QuoteComparison({ project, plan }: QuoteComparisonProps) {
   const navigation = useStack();
   const { select, showQuoteMenu } = useQuoteCommands(material, currency);
   const canEdit = isActive(project);
-  const comparison = compare(material, material.quotes);
+  const { requiredQty, wastePct, quotes } = material;
+  const comparison = useMemo(
+    () => compare({ requiredQty, wastePct }, quotes),
+    [requiredQty, wastePct, quotes],
+  );
   const verdict = verdictOn(material, comparison.options, currency);
   const better = canEdit && betterSwitch(plan);
 

@@ -35,8 +35,9 @@ export class Wholepack {
   }
 
   async fill(fields, within) {
-    for (const [name, text] of Object.entries(fields))
+    for (const [name, text] of Object.entries(fields)) {
       await this.field(name, within).fill(String(text));
+    }
   }
 
   /** Fills the form in, saves it, and waits until it has closed. */
