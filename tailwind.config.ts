@@ -1,4 +1,5 @@
 import nativewind from 'nativewind/preset';
+import { fontScale } from 'nativewind/theme';
 import type { Config } from 'tailwindcss';
 import defaultTheme from 'tailwindcss/defaultTheme';
 import plugin from 'tailwindcss/plugin';
@@ -11,6 +12,10 @@ const variables = (palette: Palette) =>
   Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--${name}`, color]));
 
 const rem = (points: number) => `${points / 16}rem`;
+
+/** A length that grows with the user's text size. */
+const textRoom = (points: number) =>
+  process.env.NATIVEWIND_OS === 'web' ? rem(points) : fontScale(points);
 
 export default {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
@@ -32,6 +37,10 @@ export default {
       step === 'px' ? value : `${Number(step) * 4}px`,
     ),
     extend: {
+      spacing: mapValues(
+        { 'text-xs': 26, 'text-sm': 104, 'text-md': 128, 'text-lg': 160 },
+        textRoom,
+      ),
       borderRadius: mapValues(radii, (radius) => `${radius}px`),
       maxWidth: { column: `${COLUMN_WIDTH}px` },
     },

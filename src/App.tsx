@@ -31,11 +31,17 @@ function Crashed({ error, resetErrorBoundary }: FallbackProps) {
   );
 }
 
-function Stage({ device, startup }: AppProps & { startup: Startup }) {
-  const [hasContinued, setHasContinued] = useState(false);
-  const hasDraft = startup.status === 'ready' && startup.runtime.draft !== null;
+interface StageProps extends AppProps {
+  startup: Startup;
+  /** After a crash the app starts from the list, and not again in the form of a draft. */
+  hasCrashed: boolean;
+}
 
-  if (!hasContinued && !hasDraft) {
+function Stage({ device, startup, hasCrashed }: StageProps) {
+  const [hasContinued, setHasContinued] = useState(false);
+  const draft = startup.status === 'ready' && !hasCrashed ? startup.runtime.draft : null;
+
+  if (!hasContinued && !draft) {
     return <WelcomeScreen pages={device.pages} onContinue={() => setHasContinued(true)} />;
   }
   if (startup.status === 'starting') {
@@ -56,13 +62,14 @@ function Stage({ device, startup }: AppProps & { startup: Startup }) {
   }
   return (
     <RuntimeContext value={startup.runtime}>
-      <Navigator />
+      <Navigator initialState={draft ? { routes: draft.routes } : undefined} />
     </RuntimeContext>
   );
 }
 
 export function App({ device }: AppProps) {
   const startup = useStartup(device);
+  const [hasCrashed, setHasCrashed] = useState(false);
   const hasFonts = useAppFonts();
   useEffect(() => {
     if (hasFonts) hideSplash();
@@ -74,8 +81,8 @@ export function App({ device }: AppProps) {
         <StatusBar style="auto" />
         <View className="flex-1 overflow-hidden bg-page">
           <SheetHost onBackKey={device.onBackKey}>
-            <ErrorBoundary FallbackComponent={Crashed}>
-              {hasFonts && <Stage device={device} startup={startup} />}
+            <ErrorBoundary FallbackComponent={Crashed} onReset={() => setHasCrashed(true)}>
+              {hasFonts && <Stage device={device} startup={startup} hasCrashed={hasCrashed} />}
             </ErrorBoundary>
             <ToastHost />
           </SheetHost>

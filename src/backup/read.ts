@@ -6,7 +6,7 @@ import { createRecordMeter, LIMITS, NOT_A_BACKUP, PHOTO_TOO_LARGE, TOO_MUCH_TEXT
 import { JsonSplitter } from './splitJson';
 import { validateBackup, type Backup } from './validate';
 
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 
 const NOT_TEXT = 'This file is not a Wholepack backup, or is damaged: it is not UTF-8 text.';
 const NOT_JSON = 'This file is damaged: it is not valid JSON.';

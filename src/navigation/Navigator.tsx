@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMotionDuration } from '@/components/ui/useMotionDuration';
 import { BackupScreen } from '@/screens/BackupScreen';
@@ -13,7 +18,6 @@ import { PurchaseScreen } from '@/screens/PurchaseScreen';
 import { PurchasesScreen } from '@/screens/PurchasesScreen';
 import { QuoteFormScreen } from '@/screens/QuoteFormScreen';
 import { ViewerScreen } from '@/screens/ViewerScreen';
-import { useRuntime } from '@/store/hooks';
 import { palettes, type Palette } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import type { Routes } from './routes';
@@ -34,14 +38,13 @@ const themeOf = (palette: Palette): Theme => ({
 });
 
 /** `getComponent` leaves a screen's code unloaded until it first opens. */
-export function Navigator() {
-  const { draft } = useRuntime();
+export function Navigator({ initialState }: { initialState: InitialState | undefined }) {
   const palette = usePalette();
   const animation = useMotionDuration() > 0 ? 'default' : 'none';
   return (
     <NavigationContainer
       theme={themeOf(palette)}
-      initialState={draft ? { routes: draft.routes } : undefined}
+      initialState={initialState}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>

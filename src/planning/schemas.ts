@@ -67,7 +67,7 @@ export const materialRecord = z.object({
   projectId: id,
   ...materialFields.shape,
   selectedQuoteId: z.nullable(id),
-  sortOrder: z.int32(),
+  sortOrder: z.int(),
 });
 
 export const quoteFields = z.object({

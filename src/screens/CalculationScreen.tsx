@@ -17,7 +17,7 @@ export function CalculationScreen({ route, navigation }: ScreenProps<'Calculatio
   const plan = useMaterialPlan(projectPlan, materialId);
   const { project, batches } = projectPlan;
   const { material } = plan;
-  const { select } = useQuoteCommands(material, project.currencyCode);
+  const { selectedQuoteId, select } = useQuoteCommands(material, project.currencyCode);
 
   const option = compare(material, material.quotes).options.find(
     ({ quote }) => quote.id === quoteId,
@@ -43,7 +43,7 @@ export function CalculationScreen({ route, navigation }: ScreenProps<'Calculatio
       </ScreenBody>
       {isActive(project) && (
         <ScreenFooter>
-          {quoteId === material.selectedQuoteId ? (
+          {quoteId === selectedQuoteId ? (
             <Button
               label="Selected for this material"
               icon="checkmark-circle"

@@ -88,7 +88,12 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
         keyExtractor={({ material }) => material.id}
         renderItem={({ item, index }) => (
           <CardSlice isFirst={index === 0} isLast={index === materials.length - 1}>
-            <MaterialRow plan={item} currency={project.currencyCode} onOpen={handleOpenMaterial} />
+            <MaterialRow
+              plan={item}
+              currency={project.currencyCode}
+              isReadOnly={!canEdit}
+              onOpen={handleOpenMaterial}
+            />
           </CardSlice>
         )}
         initialNumToRender={6}

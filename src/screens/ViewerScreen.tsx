@@ -34,7 +34,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
     });
 
   return (
-    <Screen className="bg-viewer">
+    <Screen isImmersive>
       <StatusBar style="light" />
       <View className="min-h-14 flex-row items-center px-1.5">
         <IconButton

@@ -88,3 +88,18 @@ test('Save waits for a photo that is still being prepared', async () => {
   await see('No quotes yet');
   expect((await records()).images).toHaveLength(1);
 });
+
+test('a selection that cannot be saved is taken back', async () => {
+  const { device, actions, material } = await startWithBathroom();
+  await actions.selectQuote(material, null);
+  render(<App device={device} />);
+  for (const name of ['Continue', /^Bathroom/, /^Tile adhesive/, 'Show calculation']) {
+    await press(name);
+  }
+  jest.spyOn(device.sqlite, 'exec').mockRejectedValueOnce(new Error('disk I/O error'));
+  await press('Select this quote');
+  await see('Could not change the selection');
+  await press('OK');
+  expect(await see('Select this quote')).toBeOnTheScreen();
+  expect(device.tick).toHaveBeenCalledTimes(1);
+});

@@ -12,7 +12,7 @@ const ROWS = [
   ['images', 'Images'],
 ] as const;
 
-const COLUMNS = 'ml-auto w-[11rem] max-w-full flex-row';
+const COLUMNS = 'ml-auto w-text-lg max-w-full flex-row';
 const CELL = 'flex-1 text-right';
 
 interface CountsTableProps {

@@ -22,12 +22,18 @@ function describeChoice({ material: { quotes, unit }, choice }: MaterialPlan): s
 interface MaterialRowProps {
   plan: MaterialPlan;
   currency: string;
+  isReadOnly: boolean;
   onOpen: (materialId: string) => void;
 }
 
-export const MaterialRow = memo(function MaterialRow({ plan, currency, onOpen }: MaterialRowProps) {
+export const MaterialRow = memo(function MaterialRow({
+  plan,
+  currency,
+  isReadOnly,
+  onOpen,
+}: MaterialRowProps) {
   const { material, needed, purchased, choice, isCovered } = plan;
-  const better = betterSwitch(plan);
+  const better = !isReadOnly && betterSwitch(plan);
   const shortTone = purchased.gt(0) ? 'warning' : 'neutral';
   return (
     <Pressable

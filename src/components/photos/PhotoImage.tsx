@@ -28,7 +28,7 @@ export function PhotoImage({ fileName, locate, label, look }: PhotoImageProps) {
       <View
         role="img"
         aria-label={`${label}, file missing`}
-        className="flex-1 items-center justify-center gap-3"
+        className="absolute inset-0 items-center justify-center gap-3"
       >
         <Icon
           name="alert-circle-outline"

@@ -100,7 +100,7 @@ export function PhotoPager({ noun, photos, page, locate, onTurn }: PhotoPagerPro
             disabled={shownScale <= 1}
             onPress={() => zoomTo(Math.ceil(shownScale) - 1)}
           />
-          <Text weight="semibold" color="on-hero" className="w-[3rem] text-center">
+          <Text weight="semibold" color="on-hero" className="min-w-12 text-center">
             {`${shownScale}×`}
           </Text>
           <IconButton

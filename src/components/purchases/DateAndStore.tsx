@@ -36,7 +36,7 @@ export function DateAndStore({ form, stores }: DateAndStoreProps) {
             onPress={handlePickDay}
           />
         </View>
-        <View className="shrink grow basis-[10rem]">
+        <View className="shrink grow basis-text-lg">
           <TextField
             form={form}
             name="store"

@@ -67,7 +67,7 @@ interface DayPickerProps {
 
 export function DayPicker({ day, onPick }: DayPickerProps) {
   return (
-    <ScrollView contentContainerClassName="pb-4">
+    <ScrollView className="grow-0" contentContainerClassName="pb-4">
       <Calendar
         current={day}
         markedDates={{ [day]: { selected: true } }}

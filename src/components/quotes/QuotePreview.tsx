@@ -74,7 +74,7 @@ export function QuotePreview({ form, quoteId = '', material, currency }: QuotePr
   const packSize = readNumber(sizeText, quantityIn(material.unit)).value;
   const packPrice = readNumber(priceText, moneyIn(currency)).value;
   return (
-    <Card className="min-h-[7.5rem] justify-center gap-1.5">
+    <Card className="min-h-[120px] justify-center gap-1.5">
       {packSize === undefined || packPrice === undefined ? (
         <Text size="label" color="muted" className="px-6 text-center">
           Enter a pack size and price to see what the whole job would cost.

@@ -15,7 +15,7 @@ export function Steps({ steps, firstNumber }: StepsProps) {
       {steps.map(({ title, working, result, note, tip }, index) => (
         <View key={title} className="gap-2 py-3">
           <View accessible className="flex-row gap-3">
-            <View className="h-[1.625rem] w-[1.625rem] items-center justify-center rounded-full bg-accent-tint">
+            <View className="h-text-xs w-text-xs items-center justify-center rounded-full bg-accent-tint">
               <Caption weight="bold" color="accent">
                 {firstNumber + index}
               </Caption>

@@ -1,20 +1,27 @@
 import { useState, type PropsWithChildren } from 'react';
-import { ScrollView, View, type ViewProps } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReportFooterHeight } from './footerHeights';
 
+interface ScreenProps extends PropsWithChildren {
+  /** Black, and as wide as the window. Otherwise a wide window shows a centred column. */
+  isImmersive?: boolean;
+}
+
 /** The page. It keeps its children clear of the status bar, the home bar and any notch. */
-export function Screen({
-  className = 'bg-page',
-  children,
-}: Pick<ViewProps, 'className' | 'children'>) {
+export function Screen({ isImmersive, children }: ScreenProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <View
-      className={`flex-1 ${className}`}
-      style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+      className={`flex-1 ${isImmersive ? 'bg-viewer' : 'bg-page'}`}
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
-      {children}
+      <View
+        className={`w-full flex-1 self-center ${isImmersive ? '' : 'max-w-column'}`}
+        style={{ paddingBottom: bottom }}
+      >
+        {children}
+      </View>
     </View>
   );
 }

@@ -25,7 +25,7 @@ export function QuoteComparison({ project, plan }: QuoteComparisonProps) {
   const { material } = plan;
   const currency = project.currencyCode;
   const navigation = useStack();
-  const { select, showQuoteMenu } = useQuoteCommands(material, currency);
+  const { selectedQuoteId, select, showQuoteMenu } = useQuoteCommands(material, currency);
   const canEdit = isActive(project);
   const { requiredQty, wastePct, quotes } = material;
   const comparison = useMemo(
@@ -55,7 +55,7 @@ export function QuoteComparison({ project, plan }: QuoteComparisonProps) {
             comparison={comparison}
             unit={material.unit}
             currency={currency}
-            isSelected={option.quote.id === material.selectedQuoteId}
+            isSelected={option.quote.id === selectedQuoteId}
             isReadOnly={!canEdit}
             onSelect={() => select(option.quote.id)}
             onMenu={() => showQuoteMenu(option.quote)}

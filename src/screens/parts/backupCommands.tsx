@@ -90,6 +90,7 @@ export function backupCommands({ backups, device }: Runtime) {
 
     recover: () =>
       attempt('Not recovered. Your data is unchanged', async () => {
+        showBusy('Reading the previous data');
         if (await backups.recover(approveRecovery).finally(closeSheet)) {
           showToast('Previous data recovered');
         }

@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import { confirmDelete } from '@/components/ui/sheet/dialogs';
 import { showMenu } from '@/components/ui/sheet/menu';
 import { showToast } from '@/components/ui/toast';
@@ -11,12 +12,19 @@ import { attempt } from './attempt';
 export function useQuoteCommands(material: MaterialEntry, currency: string) {
   const { actions, device } = useRuntime();
   const navigation = useStack();
-  const { projectId, id: materialId, selectedQuoteId } = material;
+  const { projectId, id: materialId } = material;
+  // The tap shows at once, and is taken back if the write fails.
+  const [selectedQuoteId, showSelected] = useOptimistic(material.selectedQuoteId);
 
   function select(quoteId: string | null) {
     if (quoteId === selectedQuoteId) return;
     device.tick();
-    void attempt('Could not change the selection', () => actions.selectQuote(material, quoteId));
+    startTransition(() => {
+      showSelected(quoteId);
+      return attempt('Could not change the selection', () =>
+        actions.selectQuote(material, quoteId),
+      );
+    });
   }
 
   function showQuoteMenu(quote: Quote) {
@@ -52,5 +60,5 @@ export function useQuoteCommands(material: MaterialEntry, currency: string) {
     ]);
   }
 
-  return { select, showQuoteMenu };
+  return { selectedQuoteId, select, showQuoteMenu };
 }

@@ -7,7 +7,7 @@ export function FieldPair({ children }: PropsWithChildren) {
     <View className="flex-row flex-wrap gap-2.5">
       {Children.map(
         children,
-        (field) => field && <View className="shrink grow basis-[8.5rem]">{field}</View>,
+        (field) => field && <View className="shrink grow basis-text-md">{field}</View>,
       )}
     </View>
   );

@@ -14,7 +14,7 @@ export interface SheetBodyProps extends PropsWithChildren {
 
 export function SheetBody({ title, icon, tone, subtitle, text, children }: SheetBodyProps) {
   return (
-    <ScrollView contentContainerClassName="gap-2.5 px-5 pb-5 pt-3">
+    <ScrollView className="grow-0" contentContainerClassName="gap-2.5 px-5 pb-5 pt-3">
       <View className="flex-row items-center gap-3">
         <RoundIcon name={icon} tone={tone} />
         <View className="flex-1">

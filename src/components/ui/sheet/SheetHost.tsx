@@ -73,7 +73,7 @@ export function SheetHost({ onBackKey, children }: SheetHostProps) {
   useEffect(() => (isOpen ? onBackKey(dismissUnlessLocked) : undefined), [isOpen, onBackKey]);
   return (
     <>
-      <View aria-hidden={isOpen} inert={isOpen} className="w-full max-w-column flex-1 self-center">
+      <View aria-hidden={isOpen} inert={isOpen} className="flex-1">
         {children}
       </View>
       {sheet && <SheetView key={sheet.label} sheet={sheet} duration={duration} />}

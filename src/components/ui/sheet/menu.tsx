@@ -43,6 +43,7 @@ export function showMenu(title: string, items: readonly (MenuItem | false)[]): v
         data={items.filter((item) => item !== false)}
         renderItem={({ item }) => <MenuRow {...item} />}
         initialNumToRender={16}
+        className="grow-0"
         contentContainerClassName="px-5 pb-4"
         ListHeaderComponent={
           <Caption role="heading" weight="semibold" className="py-2">
