@@ -1,4 +1,3 @@
-import { Buffer } from 'node:buffer';
 import { expect, expectAll, test } from './support/test';
 
 test('with the network off, a material is added and a backup is exported', async ({
@@ -57,7 +56,7 @@ test('a backup with an edited hash is rejected with its reason, and nothing chan
   edited.images[0].sha256 = '0'.repeat(64);
   edited.projects[0].name = 'Changed';
 
-  await app.choose(/^Import backup/, { ...backup, buffer: Buffer.from(JSON.stringify(edited)) });
+  await app.importBackup(edited);
   await expectAll(app.sheet, ['Your data is unchanged', 'Floor tiles', 'does not match its hash']);
   await app.tap('OK');
   const after = await app.download(/^Share backup/);

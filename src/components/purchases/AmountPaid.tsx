@@ -6,9 +6,10 @@ import type { BatchValues, LineValues } from '@/planning/forms';
 import { moneyIn } from '@/planning/numberRules';
 import { moreOrLess } from '@/planning/phrases';
 import { moneyText } from '@/planning/readNumber';
+import { usePalette } from '@/theme/usePalette';
 import { NumberMessage } from '../numbers/NumberMessage';
 import { useNumberField } from '../numbers/useNumberField';
-import { Chip } from '../ui/Chip';
+import { Button } from '../ui/Button';
 import { edgeOf } from '../ui/form/FieldBox';
 import type { Form } from '../ui/form/useField';
 import { Icon } from '../ui/Icon';
@@ -31,6 +32,7 @@ export function AmountPaid({ form, basket, estimate, currency, autoFocus }: Amou
     rule: moneyIn(currency),
     next: 'store',
   });
+  const palette = usePalette();
   const paid = field.value;
   const difference = paid === undefined ? undefined : estimate?.neg().plus(paid);
   const linePrices = describeLinePrices(basket, paid, currency);
@@ -48,7 +50,8 @@ export function AmountPaid({ form, basket, estimate, currency, autoFocus }: Amou
             {...field.input}
             aria-invalid={!!field.message}
             autoFocus={autoFocus}
-            placeholder="0.00"
+            placeholder={field.message ? '' : '0.00'}
+            placeholderTextColor={palette.edge}
             className={`min-h-12 min-w-10 flex-1 p-0 font-bold text-ink outline-none ${isLong ? 'text-[1.125rem]' : 'text-[2.375rem]'}`}
             style={TABULAR}
           />
@@ -63,7 +66,9 @@ export function AmountPaid({ form, basket, estimate, currency, autoFocus }: Amou
               </>
             ) : (
               <>
-                <Chip
+                <Button
+                  variant="tint"
+                  isCompact
                   label={`Use quoted ${formatMoney(estimate, currency)}`}
                   onPress={() => field.setText(moneyText(estimate))}
                 />

@@ -107,8 +107,8 @@ export const LineFields = memo(function LineFields({
           </FieldPair>
         </View>
       )}
-      <Spread className="min-h-10">
-        <Caption>{effect}</Caption>
+      <Spread>
+        <Caption className="py-3">{effect}</Caption>
         {!hasPrice && <TextButton label="Add line price" onPress={() => setWantsPrice(true)} />}
       </Spread>
     </View>

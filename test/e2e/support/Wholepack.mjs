@@ -53,6 +53,15 @@ export class Wholepack {
     await chooser.setFiles(files);
   }
 
+  importBackup(backup) {
+    const buffer = Buffer.from(JSON.stringify(backup));
+    return this.choose(/^Import backup/, {
+      name: 'backup.json',
+      mimeType: 'application/json',
+      buffer,
+    });
+  }
+
   async download(button) {
     const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(button)]);
     return {
