@@ -9,11 +9,11 @@ function rootMessage(error: unknown): string {
   return error.cause === undefined ? error.message : rootMessage(error.cause);
 }
 
-export const isDiskFull = (error: unknown): boolean => DISK_FULL.test(rootMessage(error));
-
 /** Why something failed, in words for the user. */
 export function explain(error: unknown): string {
   if (error instanceof Refusal) return error.message;
-  if (isDiskFull(error)) return 'This device is out of storage. Free some space, then try again.';
+  if (DISK_FULL.test(rootMessage(error))) {
+    return 'This device is out of storage. Free some space, then try again.';
+  }
   return `Something went wrong (${rootMessage(error)}). Try again.`;
 }

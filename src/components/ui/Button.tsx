@@ -10,7 +10,7 @@ const VARIANTS = {
   disabled: { box: 'rounded-button px-3 py-2 bg-divider', color: 'muted' },
 } as const;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
