@@ -18,11 +18,12 @@ function QuoteEditor({ route, onAddAnother }: QuoteEditorProps) {
   const [plan] = useState(usePlan(projectId));
   const { material } = useMaterialPlan(plan, materialId);
   const currency = plan.project.currencyCode;
+  const schema = quoteForm(material.unit, currency);
 
   const editor = useEditor({
     noun: 'Quote',
     initial: quoteValues(material.quotes.find(({ id }) => id === quoteId)),
-    schemaFor: () => quoteForm(material.unit, currency),
+    schemaFor: () => schema,
     save: (input) => actions.saveQuote(material, input, quoteId),
   });
 

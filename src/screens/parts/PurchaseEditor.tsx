@@ -27,12 +27,13 @@ export function PurchaseEditor(props: PurchaseEditorProps) {
   const { id: projectId, currencyCode } = plan.project;
   const { actions } = useRuntime();
   const navigation = useStack();
+  const schema = batchForm(currencyCode);
 
   const editor = useEditor({
     noun: 'Purchase',
     initial: batchValues(batch),
     resumed,
-    schemaFor: () => batchForm(currencyCode),
+    schemaFor: () => schema,
     save: (input) => actions.saveBatch(projectId, input, batch?.id),
   });
 
