@@ -34,6 +34,12 @@ export class JsonSplitter {
     const pieces: Piece[] = [];
     const marks = /["[\]{}]/g;
     let taken = 0;
+    function takeUpTo(end: number) {
+      const part = text.slice(taken, end);
+      taken = end;
+      return part;
+    }
+
     if (this.isInString) marks.lastIndex = this.skipString(text, 0);
 
     for (let mark; (mark = marks.exec(text));) {
@@ -44,18 +50,20 @@ export class JsonSplitter {
       } else if (mark[0] === '{' || mark[0] === '[') {
         this.deepest = Math.max(this.deepest, ++this.depth);
         if (this.depth > DEPTH_OF_PIECES) continue;
-        this.outline += text.slice(taken, (taken = at));
+        this.outline += takeUpTo(at);
         if (this.depth === 2) {
+          // The outline ends in `"key":`, which a value and braces make readable.
           [this.key = ''] = Object.keys(JSON.parse(`{${this.outline.slice(this.keyStart)}0}`));
         }
       } else if (this.depth-- === DEPTH_OF_PIECES) {
-        const value: object = JSON.parse(this.piece + text.slice(taken, (taken = at + 1)));
+        const value: object = JSON.parse(this.piece + takeUpTo(at + 1));
         this.outline += `[${this.values.push(value) - 1}]`;
         this.piece = '';
         pieces.push({ key: this.key, value });
       }
     }
-    this[this.depth < DEPTH_OF_PIECES ? 'outline' : 'piece'] += text.slice(taken);
+    if (this.depth < DEPTH_OF_PIECES) this.outline += takeUpTo(text.length);
+    else this.piece += takeUpTo(text.length);
     return pieces;
   }
 
