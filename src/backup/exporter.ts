@@ -17,7 +17,7 @@ export interface Exported {
 export interface Exporter {
   /** Rejects with `Cancelled` when the user stops it or closes the folder picker. */
   send(records: Records, destination: Destination, job: Job): Promise<Exported>;
-  /** Empties the cache folder, but for files that another app may still be reading. It never rejects. */
+  /** Empties the cache folder, but for files that another app may still be reading. */
   clearCache(): Promise<void>;
 }
 
@@ -32,16 +32,14 @@ export function createExporter(
     return `wholepack-${dayOf(now)}-${timeOf(now).replace(':', '')}-${crypto.newId().slice(0, 4)}.json`;
   }
 
-  async function removeUnused() {
+  async function clearCache() {
     for (const name of await cache.list()) if (!inUse.has(name)) await cache.remove(name);
   }
 
-  // What stays is cleared at the next launch, or by the system.
-  const clearCache = () => removeUnused().catch(() => undefined);
-
   function release(name: string) {
     inUse.delete(name);
-    return clearCache();
+    // A file that stays is cleared at the next launch, or by the system.
+    return cache.remove(name).catch(() => undefined);
   }
 
   return {

@@ -72,3 +72,10 @@ test('restoring a backup mends a damaged photo', async () => {
   await app.restore(backup);
   expect(await app.library.readIntact(fileName)).toBe(data);
 });
+
+test('an export clears only its own file, and not one that an import is reading', async () => {
+  const { backups, device } = await startWithHousehold();
+  await device.files.cache.write('incoming.json', '{', 'utf8');
+  await backups.exportAll('share', unwatched());
+  expect(await device.files.cache.list()).toEqual(['incoming.json']);
+});
