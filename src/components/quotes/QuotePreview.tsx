@@ -9,9 +9,8 @@ import type { MaterialEntry, Quote } from '@/planning/records';
 import { formatPer, formatUnitPrice } from '@/planning/unitPrice';
 import { Card } from '../ui/Card';
 import type { Form } from '../ui/form/useField';
-import { Lead, Spread } from '../ui/Spread';
 import { Caption, Span, Text } from '../ui/Text';
-import { PackBar } from './PackBar';
+import { JobCost } from './JobCost';
 
 interface OutcomeProps {
   draft: Quote;
@@ -29,18 +28,12 @@ function Outcome({ draft, material, currency }: OutcomeProps) {
   const gap = option.cost.minus(rival?.cost ?? 0);
   return (
     <>
-      <Spread>
-        <Lead>
-          <Caption>For this job</Caption>
-          <Text weight="semibold">
-            {formatCount(option.packs, 'pack')} · {formatQuantity(option.surplus, unit)} surplus
-          </Text>
-        </Lead>
-        <Text size="total" weight="bold">
-          {formatMoney(option.cost, currency)}
+      <JobCost cover={option} needed={needed} currency={currency}>
+        <Caption>For this job</Caption>
+        <Text weight="semibold">
+          {formatCount(option.packs, 'pack')} · {formatQuantity(option.surplus, unit)} surplus
         </Text>
-      </Spread>
-      <PackBar cover={option} needed={needed} isHighlighted />
+      </JobCost>
       <Caption>
         {formatUnitPrice(option.unitPrice, (amount) => formatMoney(amount, currency))}{' '}
         {formatPer(option.unitPrice, unit)}

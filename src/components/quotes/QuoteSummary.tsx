@@ -1,11 +1,11 @@
 import type { Option } from '@/planning/comparison';
-import { formatMoney, formatQuantity } from '@/planning/format';
+import { formatQuantity } from '@/planning/format';
 import type { MaterialPlan } from '@/planning/materialPlan';
 import { describePack } from '@/planning/phrases';
 import { Card } from '../ui/Card';
-import { Lead, Spread } from '../ui/Spread';
+import { Spread } from '../ui/Spread';
 import { Caption, Text } from '../ui/Text';
-import { PackBar } from './PackBar';
+import { JobCost } from './JobCost';
 
 interface QuoteSummaryProps {
   option: Option;
@@ -17,20 +17,14 @@ export function QuoteSummary({ option, plan: { material, needed }, currency }: Q
   const { name, unit } = material;
   return (
     <Card className="gap-1.5">
-      <Spread>
-        <Lead>
-          <Text size="row" weight="semibold">
-            {option.quote.label}
-          </Text>
-          <Caption>
-            {name} · {describePack(option.quote, unit, currency)}
-          </Caption>
-        </Lead>
-        <Text size="total" weight="bold">
-          {formatMoney(option.cost, currency)}
+      <JobCost cover={option} needed={needed} currency={currency}>
+        <Text size="row" weight="semibold">
+          {option.quote.label}
         </Text>
-      </Spread>
-      <PackBar cover={option} needed={needed} isHighlighted />
+        <Caption>
+          {name} · {describePack(option.quote, unit, currency)}
+        </Caption>
+      </JobCost>
       <Spread>
         <Caption>{formatQuantity(needed, unit)} needed</Caption>
         <Caption>{formatQuantity(option.surplus, unit)} surplus</Caption>
