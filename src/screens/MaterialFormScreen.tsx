@@ -2,9 +2,8 @@ import { View } from 'react-native';
 import { MaterialFields } from '@/components/materials/MaterialFields';
 import { MaterialPurchases } from '@/components/purchases/MaterialPurchases';
 import { Button } from '@/components/ui/Button';
-import { confirmDelete, inform } from '@/components/ui/sheet/dialogs';
+import { inform } from '@/components/ui/sheet/dialogs';
 import { dismissSheet } from '@/components/ui/sheet/sheetStore';
-import { showToast } from '@/components/ui/toast';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatCount } from '@/planning/format';
 import { materialForm, materialValues, type MaterialValues } from '@/planning/forms';
@@ -13,7 +12,7 @@ import { findMaterial } from '@/planning/projectPlan';
 import type { MaterialEntry } from '@/planning/records';
 import { purchasesOf } from '@/planning/shopping';
 import { usePlan, useRuntime } from '@/store/hooks';
-import { attempt } from './parts/attempt';
+import { attemptDelete } from './parts/attemptDelete';
 import { EditorScreen } from './parts/EditorScreen';
 import { FormPhotoTray } from './parts/FormPhotoTray';
 import { useEditor } from './parts/useEditor';
@@ -55,15 +54,12 @@ export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialF
     });
 
   const remove = (material: MaterialEntry) =>
-    attempt('Could not delete the material', async () => {
-      const contents = alsoDeletes({
-        quote: material.quotes.length,
-        photo: material.photos.length,
-      });
-      if (!(await confirmDelete(`Delete ${material.name}?`, contents))) return;
-      await actions.deleteMaterial(material);
-      showToast('Material deleted');
-      editor.leave(() => navigation.popTo('Project', { projectId }));
+    attemptDelete({
+      noun: 'Material',
+      name: material.name,
+      effect: alsoDeletes({ quote: material.quotes.length, photo: material.photos.length }),
+      remove: () => actions.deleteMaterial(material),
+      onDeleted: () => editor.leave(() => navigation.popTo('Project', { projectId })),
     });
 
   return (

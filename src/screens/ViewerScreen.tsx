@@ -6,14 +6,12 @@ import { CAPITALISED } from '@/components/photos/photoNoun';
 import { PhotoPager } from '@/components/photos/PhotoPager';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { confirmDelete } from '@/components/ui/sheet/dialogs';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/toast';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Photo } from '@/planning/records';
 import { useRuntime } from '@/store/hooks';
 import { viewedAlbum } from './parts/album';
-import { attempt } from './parts/attempt';
+import { attemptDelete } from './parts/attemptDelete';
 
 export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
   const { library } = useRuntime();
@@ -21,16 +19,17 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
   const [turnedTo, setTurnedTo] = useState(route.params.index);
   const page = Math.min(turnedTo, photos.length - 1);
 
+  const withoutIt = (all: Photo[]) => all.filter(({ id }) => id !== photos[page]?.id);
   const handleDelete = () =>
-    attempt(`Could not delete the ${noun}`, async () => {
-      if (!(await confirmDelete(`Delete this ${noun}?`, 'Your photo library is not touched.'))) {
-        return;
-      }
-      const withoutIt = (all: Photo[]) => all.filter(({ id }) => id !== photos[page]?.id);
-      await onChange?.(withoutIt);
-      showToast(`${CAPITALISED[noun]} deleted`);
-      if (photos.length > 1) viewedAlbum.setState({ photos: withoutIt(photos) });
-      else navigation.goBack();
+    attemptDelete({
+      noun: CAPITALISED[noun],
+      name: `this ${noun}`,
+      effect: 'Your photo library is not touched.',
+      remove: async () => onChange?.(withoutIt),
+      onDeleted() {
+        if (photos.length > 1) viewedAlbum.setState({ photos: withoutIt(photos) });
+        else navigation.goBack();
+      },
     });
 
   return (

@@ -2,15 +2,13 @@ import { useState } from 'react';
 import { PurchaseFields } from '@/components/purchases/PurchaseFields';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/form/TextField';
-import { confirmDelete } from '@/components/ui/sheet/dialogs';
-import { showToast } from '@/components/ui/toast';
 import { useStack } from '@/navigation/routes';
 import { batchForm, batchValues, type BatchValues } from '@/planning/forms';
 import { alsoDeletes } from '@/planning/phrases';
 import type { ProjectPlan } from '@/planning/projectPlan';
 import type { BatchEntry } from '@/planning/records';
 import { useRuntime } from '@/store/hooks';
-import { attempt } from './attempt';
+import { attemptDelete } from './attemptDelete';
 import { EditorScreen } from './EditorScreen';
 import { FormPhotoTray } from './FormPhotoTray';
 import { useEditor } from './useEditor';
@@ -37,21 +35,16 @@ export function PurchaseEditor(props: PurchaseEditorProps) {
     save: (input) => actions.saveBatch(projectId, input, batch?.id),
   });
 
-  const remove = (saved: BatchEntry) =>
-    attempt('Could not delete the purchase', async () => {
-      const contents = alsoDeletes({ line: saved.lines.length, receipt: saved.photos.length });
-      if (
-        !(await confirmDelete(
-          'Delete this purchase?',
-          `It will no longer count as bought or paid. ${contents}`,
-        ))
-      ) {
-        return;
-      }
-      await actions.deleteBatch(saved);
-      showToast('Purchase deleted');
-      editor.leave(navigation.goBack);
+  function remove(saved: BatchEntry) {
+    const contents = alsoDeletes({ line: saved.lines.length, receipt: saved.photos.length });
+    return attemptDelete({
+      noun: 'Purchase',
+      name: 'this purchase',
+      effect: `It will no longer count as bought or paid. ${contents}`,
+      remove: () => actions.deleteBatch(saved),
+      onDeleted: () => editor.leave(navigation.goBack),
     });
+  }
 
   return (
     <EditorScreen title={batch ? 'Edit purchase' : 'Record purchase'} editor={editor}>

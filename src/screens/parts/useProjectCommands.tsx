@@ -1,5 +1,5 @@
 import { ShortageList } from '@/components/projects/ShortageList';
-import { confirm, confirmDelete } from '@/components/ui/sheet/dialogs';
+import { confirm } from '@/components/ui/sheet/dialogs';
 import { showMenu, type MenuItem } from '@/components/ui/sheet/menu';
 import { showToast } from '@/components/ui/toast';
 import { useStack } from '@/navigation/routes';
@@ -10,6 +10,7 @@ import type { ProjectPlan } from '@/planning/projectPlan';
 import type { Project } from '@/planning/records';
 import { useRuntime } from '@/store/hooks';
 import { attempt } from './attempt';
+import { attemptDelete } from './attemptDelete';
 
 const DONE: Record<Transition, string> = {
   complete: 'completed',
@@ -34,15 +35,14 @@ function confirmComplete({ shortages }: ProjectPlan) {
   });
 }
 
-function confirmDeleteProject({ project, materials, batches }: ProjectPlan) {
+function whatGoesWith({ materials, batches }: ProjectPlan) {
   const entries = materials.map(({ material }) => material);
-  const contents = alsoDeletes({
+  return alsoDeletes({
     material: entries.length,
     quote: entries.flatMap(({ quotes }) => quotes).length,
     purchase: batches.length,
     photo: [...entries, ...batches].flatMap(({ photos }) => photos).length,
   });
-  return confirmDelete(`Delete ${project.name}?`, contents);
 }
 
 /** What can be done to a project, from its row and from inside it. */
@@ -72,11 +72,12 @@ export function useProjectCommands() {
     });
 
   const remove = (plan: ProjectPlan) =>
-    attempt('Could not delete the project', async () => {
-      if (!(await confirmDeleteProject(plan))) return;
-      await actions.deleteProject(plan.project.id);
-      showToast('Project deleted');
-      navigation.popTo('Projects');
+    attemptDelete({
+      noun: 'Project',
+      name: plan.project.name,
+      effect: whatGoesWith(plan),
+      remove: () => actions.deleteProject(plan.project.id),
+      onDeleted: () => navigation.popTo('Projects'),
     });
 
   async function complete(plan: ProjectPlan) {

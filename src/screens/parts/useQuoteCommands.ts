@@ -1,12 +1,11 @@
 import { startTransition, useOptimistic } from 'react';
-import { confirmDelete } from '@/components/ui/sheet/dialogs';
 import { showMenu } from '@/components/ui/sheet/menu';
-import { showToast } from '@/components/ui/toast';
 import { useStack } from '@/navigation/routes';
 import { quoteName } from '@/planning/phrases';
 import type { MaterialEntry, Quote } from '@/planning/records';
 import { useRuntime } from '@/store/hooks';
 import { attempt } from './attempt';
+import { attemptDelete } from './attemptDelete';
 
 /** What can be done to the quotes of a material. */
 export function useQuoteCommands(material: MaterialEntry, currency: string) {
@@ -30,19 +29,13 @@ export function useQuoteCommands(material: MaterialEntry, currency: string) {
   function showQuoteMenu(quote: Quote) {
     const name = quoteName(quote, material, currency);
     const isSelected = quote.id === selectedQuoteId;
+    const unplans = isSelected ? `${material.name} will no longer be planned. ` : '';
     const remove = () =>
-      attempt('Could not delete the quote', async () => {
-        const effect = isSelected ? `${material.name} will no longer be planned. ` : '';
-        if (
-          !(await confirmDelete(
-            `Delete ${name}?`,
-            `${effect}Packs bought with this quote stay bought.`,
-          ))
-        ) {
-          return;
-        }
-        await actions.deleteQuote(material, quote.id);
-        showToast('Quote deleted');
+      attemptDelete({
+        noun: 'Quote',
+        name,
+        effect: `${unplans}Packs bought with this quote stay bought.`,
+        remove: () => actions.deleteQuote(material, quote.id),
       });
     showMenu(name, [
       {

@@ -22,16 +22,6 @@ export async function confirm({ action, children, ...body }: Question): Promise<
   return answer ?? false;
 }
 
-/** @param text Says what goes with it. */
-export const confirmDelete = (title: string, text: string): Promise<boolean> =>
-  confirm({
-    title,
-    text: `${text} This cannot be undone.`,
-    icon: 'trash-outline',
-    tone: 'danger',
-    action: 'Delete',
-  });
-
 /** Tells the user something, and resolves once they have closed it. */
 export async function inform({ children, ...body }: SheetBodyProps): Promise<void> {
   await ask(body.title, () => (
