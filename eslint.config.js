@@ -13,7 +13,7 @@ const LAYERS = {
   'components/ui': ['theme'],
   components: ['theme', 'planning'],
   screens: ['navigation', 'store', 'backup', 'photos', 'device', 'components', 'theme', 'planning'],
-  navigation: ['screens', 'store', 'components', 'theme', 'planning'],
+  navigation: ['planning'],
 };
 
 const zones = [

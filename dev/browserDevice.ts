@@ -27,6 +27,6 @@ export const browserDevice: Device = {
   backupPicker: browserBackupPicker,
   pages: browserPages,
   regionCurrency,
-  tick: () => undefined,
+  playHaptic: () => undefined,
   onBackKey: onEscapeKey,
 };

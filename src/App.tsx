@@ -10,12 +10,12 @@ import { SheetHost } from './components/ui/sheet/SheetHost';
 import { Spinner } from './components/ui/Spinner';
 import { ToastHost } from './components/ui/toast';
 import type { Device } from './device/device';
-import { Navigator } from './navigation/Navigator';
-import { FailureScreen } from './screens/FailureScreen';
-import { WelcomeScreen } from './screens/WelcomeScreen';
+import { Navigator } from './Navigator';
+import { FailureScreen } from './screens/failures/FailureScreen';
+import { WelcomeScreen } from './screens/pages/WelcomeScreen';
 import { RuntimeContext } from './store/hooks';
-import { useStartup, type Startup } from './store/useStartup';
 import { useAppFonts } from './theme/useAppFonts';
+import { useStartup, type Startup } from './useStartup';
 
 interface AppProps {
   device: Device;

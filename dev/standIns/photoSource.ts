@@ -13,7 +13,7 @@ export const browserPhotoSource: PhotoSource = {
     if (switches.get(origin) === 'denied') return 'denied';
     // Unlike a phone's picker, a file chooser lets any kind of file through.
     return source.pick(origin, limit).catch(() => {
-      throw new Refusal('That file is not a picture. Choose a photo, such as a JPEG or a PNG.');
+      throw new Refusal('That file is not a photo. Choose one such as a JPEG or a PNG.');
     });
   },
   openSettings: async () => showToast('A phone opens Settings here'),

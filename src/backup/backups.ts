@@ -7,7 +7,7 @@ import type { PhotoLibrary } from '@/photos/library';
 import type { Counts, Project, Records } from '@/planning/records';
 import { Refusal } from '@/planning/Refusal';
 import { createExporter, type Destination } from './exporter';
-import { pace, type Job } from './job';
+import { progressReporter, type Job } from './job';
 import { readBackup } from './read';
 import type { Snapshots } from './snapshot';
 import type { Backup } from './validate';
@@ -63,11 +63,11 @@ export function createBackups({ device, database, library, snapshots, onRestored
         'This backup is larger than the free space on this device. Free some space, then try again.',
       );
     }
-    const breathe = pace(job);
-    await breathe(0);
+    const reportProgress = progressReporter(job);
+    await reportProgress(0);
     const reader = await open();
-    return readBackup(reader, library, (bytes) => breathe(size && bytes / size)).finally(() =>
-      reader.close(),
+    return readBackup(reader, library, (bytes) => reportProgress(size && bytes / size)).finally(
+      () => reader.close(),
     );
   }
 

@@ -1,5 +1,5 @@
-import { formatShortDay } from '@/planning/days';
-import type { Image, Records } from '@/planning/records';
+import type { PhotoRecord, Records } from '@/planning/records';
+import { formatShortDay } from '@/planning/wording/dates';
 import type { Kind } from './format';
 
 const NOUNS: Record<Kind, string> = {
@@ -34,9 +34,9 @@ export function describeRecord(lists: Lists, kind: Kind, index: number): string 
   return `${NOUNS[kind]} ${index + 1}${name ? ` (${name})` : ''}`;
 }
 
-/** Says whose an image is: A photo of Floor tiles, in Bathroom refit. */
-export function describeImage(
-  { ownerType, ownerId }: Image,
+/** Says whose a photo is: A photo of Floor tiles, in Bathroom refit. */
+export function describePhoto(
+  { ownerType, ownerId }: PhotoRecord,
   { projects, materials, batches }: Records,
 ): string {
   const owners = ownerType === 'material' ? materials : batches;

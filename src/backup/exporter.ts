@@ -2,7 +2,7 @@ import type { Device } from '@/device/device';
 import type { PhotoLibrary } from '@/photos/library';
 import { dayOf, timeOf } from '@/planning/days';
 import type { Records } from '@/planning/records';
-import { describeImage } from './describe';
+import { describePhoto } from './describe';
 import { Cancelled, type Job } from './job';
 import { writeBackup } from './write';
 
@@ -59,7 +59,7 @@ export function createExporter(
         } else if ((await backupPicker.saveToFolder(fileName)) === 'cancelled') {
           throw new Cancelled();
         }
-        return { fileName, leftOut: leftOut.map((image) => describeImage(image, records)) };
+        return { fileName, leftOut: leftOut.map((image) => describePhoto(image, records)) };
       } finally {
         if (graceMs > 0) setTimeout(() => release(fileName), graceMs);
         else await release(fileName);

@@ -1,6 +1,6 @@
-import { formatExact } from '@/planning/format';
 import type { Records } from '@/planning/records';
 import { Refusal } from '@/planning/Refusal';
+import { formatExact } from '@/planning/wording/format';
 
 export const FORMAT_VERSION = 1;
 

@@ -7,16 +7,16 @@ export interface Job {
 
 export class Cancelled extends Error {}
 
-const BREATH_EVERY_MS = 50;
+const YIELD_EVERY_MS = 50;
 
 /** Returns what long work calls between pieces. It reports, lets the screen draw, and stops on Cancel. */
-export function pace({ signal, onProgress }: Job): (share: number) => Promise<void> {
-  let lastBreath = -Infinity;
+export function progressReporter({ signal, onProgress }: Job): (share: number) => Promise<void> {
+  let lastYield = -Infinity;
   return async (share) => {
-    if (performance.now() - lastBreath >= BREATH_EVERY_MS) {
+    if (performance.now() - lastYield >= YIELD_EVERY_MS) {
       onProgress(share);
       await new Promise((resolve) => setTimeout(resolve));
-      lastBreath = performance.now();
+      lastYield = performance.now();
     }
     if (signal.aborted) throw new Cancelled();
   };

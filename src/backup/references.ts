@@ -33,7 +33,7 @@ export function checkReferences(records: Records): void {
   const batches = byId('batches');
   byId('lines');
   byId('images');
-  const imagesOf = groupBy(records.images, (image) => image.ownerType + image.ownerId);
+  const photosOf = groupBy(records.images, (image) => image.ownerType + image.ownerId);
 
   const missing = (id: string | null, among: ReadonlyMap<string, unknown>, noun: string): Fault =>
     id !== null && !among.has(id) && `refers to a ${noun} that is missing from the backup`;
@@ -67,7 +67,7 @@ export function checkReferences(records: Records): void {
       (ownerType === 'material'
         ? missing(ownerId, materials, 'material')
         : missing(ownerId, batches, 'purchase')) ||
-      (imagesOf.get(ownerType + ownerId)?.[MAX_PHOTOS]?.id === id &&
+      (photosOf.get(ownerType + ownerId)?.[MAX_PHOTOS]?.id === id &&
         `is one more than the ${MAX_PHOTOS} that a material or purchase can have`),
   );
 }

@@ -3,8 +3,8 @@ import { APP_SCHEMA } from '@/db/migrations';
 import type { Records } from '@/planning/records';
 import { Refusal } from '@/planning/Refusal';
 import {
-  batchRecord,
-  imageRecord,
+  purchaseRecord,
+  photoRecord,
   instant,
   lineRecord,
   materialRecord,
@@ -35,7 +35,7 @@ function describeIssue(issue: z.core.$ZodIssue | undefined): string {
   const field = issue?.path[0];
   if (typeof field !== 'string') return 'is not a record';
   // The reader gives a file name only to a photo that matches its hash.
-  if (field === 'fileName') return 'is damaged: its picture does not match its hash';
+  if (field === 'fileName') return 'is damaged: its photo does not match its hash';
   const words = FIELD_WORDS[field] ?? field.replace(/[A-Z]/g, ' $&').toLowerCase();
   const rule = issue?.code === 'custom' ? issue.message.replace(/^\w+/, ': expected') : '';
   return `has no valid ${words}${rule}`;
@@ -62,9 +62,9 @@ export function recordsIn(json: Json): Records {
     projects: list('projects', projectRecord),
     materials: list('materials', materialRecord),
     quotes: list('quotes', quoteRecord),
-    batches: list('batches', batchRecord),
+    batches: list('batches', purchaseRecord),
     lines: list('lines', lineRecord),
-    images: list('images', imageRecord),
+    images: list('images', photoRecord),
   };
 }
 

@@ -1,9 +1,9 @@
 import { APP_SCHEMA } from '@/db/migrations';
 import type { FileWriter } from '@/device/files';
 import { hashIn, type PhotoLibrary } from '@/photos/library';
-import type { Image, Records } from '@/planning/records';
+import type { PhotoRecord, Records } from '@/planning/records';
 import { createRecordMeter, FORMAT_VERSION, KINDS } from './format';
-import { pace, type Job } from './job';
+import { progressReporter, type Job } from './job';
 
 const RECORDS_PER_WRITE = 500;
 
@@ -13,8 +13,8 @@ export async function writeBackup(
   writer: FileWriter,
   library: PhotoLibrary,
   job: Job,
-): Promise<Image[]> {
-  const breathe = pace(job);
+): Promise<PhotoRecord[]> {
+  const reportProgress = progressReporter(job);
   const textOf = createRecordMeter();
   const exportedAt = new Date().toISOString();
   await writer.write(
@@ -24,17 +24,17 @@ export async function writeBackup(
   for (const kind of KINDS.filter((kind) => kind !== 'images')) {
     await writer.write(`"${kind}":[\n`);
     for (let start = 0; start < records[kind].length; start += RECORDS_PER_WRITE) {
-      await breathe(0);
+      await reportProgress(0);
       const piece = records[kind].slice(start, start + RECORDS_PER_WRITE);
       await writer.write((start > 0 ? ',\n' : '') + piece.map(textOf).join(',\n'));
     }
     await writer.write('\n],\n');
   }
 
-  const leftOut: Image[] = [];
+  const leftOut: PhotoRecord[] = [];
   await writer.write('"images":[\n');
   for (const [index, image] of records.images.entries()) {
-    await breathe(index / records.images.length);
+    await reportProgress(index / records.images.length);
     const data = await library.readIntact(image.fileName);
     if (data === null) {
       leftOut.push(image);
@@ -47,6 +47,6 @@ export async function writeBackup(
     await writer.write('"}');
   }
   await writer.write('\n]}\n');
-  await breathe(1);
+  await reportProgress(1);
   return leftOut;
 }

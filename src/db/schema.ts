@@ -84,7 +84,7 @@ export const quotes = sqliteTable(
   ],
 );
 
-export const batches = sqliteTable(
+export const purchases = sqliteTable(
   'batches',
   {
     ...identity(),
@@ -105,7 +105,7 @@ export const lines = sqliteTable(
   'lines',
   {
     ...identity(),
-    batchId: owner('batch_id', () => batches.id),
+    batchId: owner('batch_id', () => purchases.id),
     // No cascade: a material that was bought goes only with its whole project.
     materialId: text('material_id')
       .notNull()
@@ -133,7 +133,7 @@ const ownerOfType = (type: string, target: () => AnySQLiteColumn) =>
     })
     .references(target, { onDelete: 'cascade' });
 
-export const images = sqliteTable(
+export const photos = sqliteTable(
   'images',
   {
     ...identity(),
@@ -144,7 +144,7 @@ export const images = sqliteTable(
     height: integer('height').notNull(),
     createdAt: text('created_at').notNull(),
     materialId: ownerOfType('material', () => materials.id),
-    batchId: ownerOfType('batch', () => batches.id),
+    batchId: ownerOfType('batch', () => purchases.id),
   },
   (table) => [
     index('images_material').on(table.materialId),

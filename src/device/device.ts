@@ -16,7 +16,7 @@ export interface Device {
   /** The ISO 4217 code of the phone's region, if it has one. */
   regionCurrency(): string | null;
   /** A light haptic, for a selection. */
-  tick(): void;
+  playHaptic(): void;
   /** Takes over the system's back key. Returns the function that gives it back. */
   onBackKey(handler: () => void): () => void;
 }

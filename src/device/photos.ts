@@ -13,7 +13,7 @@ export interface PhotoSource {
   pick(origin: PhotoOrigin, limit: number): Promise<string[] | 'denied'>;
   /** What was picked while Android had ended the app. */
   recoverPicks(): Promise<string[]>;
-  /** Shrinks it to fit the longest side, and never enlarges. Null when the file is no picture. */
+  /** Shrinks it to fit the longest side, and never enlarges. Null when the file is no photo. */
   prepare(pick: string, longestSide: number): Promise<PreparedPhoto | null>;
   discard(pick: string): void;
   openSettings(): Promise<void>;

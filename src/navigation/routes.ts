@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { BatchValues, MaterialValues } from '@/planning/forms';
+import type { MaterialValues, PurchaseValues } from '@/planning/input/forms';
 
 /** Set on the screen that was adding a photo when Android ended the app. */
 type Resumable<Values> = { resumed?: { values?: Values } };
@@ -18,7 +18,7 @@ export type Routes = {
   QuoteForm: { projectId: string; materialId: string; quoteId?: string };
   Calculation: { projectId: string; materialId: string; quoteId: string };
   Purchases: { projectId: string };
-  Purchase: { projectId: string; batchId?: string } & Resumable<BatchValues>;
+  Purchase: { projectId: string; purchaseId?: string } & Resumable<PurchaseValues>;
   Viewer: { index: number };
   Backup: undefined;
   Privacy: undefined;

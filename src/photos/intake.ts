@@ -42,7 +42,7 @@ export function createPhotoIntake(
     const accepted = picks.slice(0, room);
     let unreadable = 0;
     try {
-      // One at a time: a decoded camera picture takes some 50 MB.
+      // One at a time: a decoded camera photo takes some 50 MB.
       for (const [index, pick] of accepted.entries()) {
         onWaiting(accepted.length - index);
         const prepared = await photoSource.prepare(pick, MAX_PHOTO_SIDE);

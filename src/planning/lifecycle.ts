@@ -19,8 +19,8 @@ const ALLOWED: Record<Status, readonly Transition[]> = {
 export const allows = (status: Status, transition: Transition): boolean =>
   ALLOWED[status].includes(transition);
 
-export function statusAfter(transition: Transition, hasBatches: boolean): Status {
-  if (transition === 'reopen') return hasBatches ? 'purchasing' : 'planning';
+export function statusAfter(transition: Transition, hasPurchases: boolean): Status {
+  if (transition === 'reopen') return hasPurchases ? 'purchasing' : 'planning';
   return transition === 'complete' ? 'completed' : 'archived';
 }
 

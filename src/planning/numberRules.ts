@@ -1,5 +1,5 @@
 import { fitsDecimals, type Decimal } from './decimal';
-import { currencySymbol, formatExact } from './format';
+import { currencySymbol, formatExact } from './wording/format';
 
 /** What one kind of number may be. Forms, storage and the backup reader all check against these. */
 export interface NumberRule {

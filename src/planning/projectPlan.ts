@@ -1,8 +1,8 @@
 import { decimal, max, sum, ZERO, type Decimal } from './decimal';
 import { groupBy } from './lists';
-import { planMaterial, type MaterialPlan } from './materialPlan';
+import { figuresOf, type MaterialFigures } from './materialFigures';
 import { quantityOf } from './progress';
-import type { BatchEntry, Project, ProjectEntry } from './records';
+import type { Project, ProjectEntry, PurchaseEntry } from './records';
 
 /** Materials with no selected quote count in `unplanned` alone. */
 export interface Totals {
@@ -22,18 +22,22 @@ export interface Totals {
 
 export interface ProjectPlan {
   project: Project;
-  materials: MaterialPlan[];
+  materials: MaterialFigures[];
   /** The materials that are still short, planned or not. */
-  shortages: MaterialPlan[];
+  shortages: MaterialFigures[];
   /** In order of entry. */
-  batches: BatchEntry[];
+  purchases: PurchaseEntry[];
   totals: Totals;
 }
 
-function totalsOf({ budget }: Project, materials: MaterialPlan[], batches: BatchEntry[]): Totals {
+function totalsOf(
+  { budget }: Project,
+  materials: MaterialFigures[],
+  purchases: PurchaseEntry[],
+): Totals {
   const choices = materials.flatMap(({ choice }) => choice ?? []);
   const planned = sum(choices.map(({ cost }) => cost));
-  const actual = sum(batches.map(({ amountPaid }) => amountPaid));
+  const actual = sum(purchases.map(({ amountPaid }) => amountPaid));
   const stillToBuy = sum(choices.map(({ remaining }) => remaining.cost));
   const forecast = actual.plus(stillToBuy);
   return {
@@ -50,28 +54,30 @@ function totalsOf({ budget }: Project, materials: MaterialPlan[], batches: Batch
 
 /** Every figure of a project. Materials unchanged since `previous` keep their plan, so their rows do not redraw. */
 export function planProject(entry: ProjectEntry, previous?: ProjectPlan): ProjectPlan {
-  const { project, batches } = entry;
+  const { project, purchases } = entry;
   const earlier = new Map(previous?.materials.map((plan) => [plan.material, plan]));
   const linesOf = groupBy(
-    batches.flatMap(({ lines }) => lines),
+    purchases.flatMap(({ lines }) => lines),
     (line) => line.materialId,
   );
 
   const materials = entry.materials.map((material) => {
     const plan = earlier.get(material);
-    if (plan && batches === previous?.batches) return plan;
+    if (plan && purchases === previous?.purchases) return plan;
     const purchased = quantityOf(linesOf.get(material.id) ?? []);
-    return plan?.purchased.eq(purchased) ? plan : planMaterial(material, purchased);
+    return plan?.purchased.eq(purchased) ? plan : figuresOf(material, purchased);
   });
 
   return {
     project,
     materials,
     shortages: materials.filter(({ isCovered }) => !isCovered),
-    batches,
-    totals: totalsOf(project, materials, batches),
+    purchases,
+    totals: totalsOf(project, materials, purchases),
   };
 }
 
-export const findMaterial = (plan: ProjectPlan, id: string | undefined): MaterialPlan | undefined =>
-  plan.materials.find(({ material }) => material.id === id);
+export const findFigures = (
+  plan: ProjectPlan,
+  id: string | undefined,
+): MaterialFigures | undefined => plan.materials.find(({ material }) => material.id === id);

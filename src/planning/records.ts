@@ -4,17 +4,17 @@ import type * as schemas from './schemas';
 export type Project = output<typeof schemas.projectRecord>;
 export type Material = output<typeof schemas.materialRecord>;
 export type Quote = output<typeof schemas.quoteRecord>;
-export type Batch = output<typeof schemas.batchRecord>;
+export type Purchase = output<typeof schemas.purchaseRecord>;
 export type Line = output<typeof schemas.lineRecord>;
-export type Image = output<typeof schemas.imageRecord>;
+export type PhotoRecord = output<typeof schemas.photoRecord>;
 export type Photo = output<typeof schemas.photo>;
-export type ImageOwner = Pick<Image, 'ownerType' | 'ownerId'>;
+export type PhotoOwner = Pick<PhotoRecord, 'ownerType' | 'ownerId'>;
 
 export type ProjectInput = output<typeof schemas.projectFields>;
 export type MaterialInput = output<typeof schemas.materialFields> & { photos: Photo[] };
 export type QuoteInput = output<typeof schemas.quoteFields>;
 export type LineInput = output<typeof schemas.lineFields>;
-export type BatchInput = output<typeof schemas.batchFields> & {
+export type PurchaseInput = output<typeof schemas.purchaseFields> & {
   lines: LineInput[];
   photos: Photo[];
 };
@@ -24,9 +24,9 @@ export interface Records {
   projects: Project[];
   materials: Material[];
   quotes: Quote[];
-  batches: Batch[];
+  batches: Purchase[];
   lines: Line[];
-  images: Image[];
+  images: PhotoRecord[];
 }
 
 /** How many records there are, of the kinds that a backup's preview shows. */
@@ -38,8 +38,8 @@ export interface MaterialEntry extends Material {
   photos: Photo[];
 }
 
-/** A purchase batch with what belongs to it. */
-export interface BatchEntry extends Batch {
+/** A purchase with what belongs to it. */
+export interface PurchaseEntry extends Purchase {
   lines: Line[];
   photos: Photo[];
 }
@@ -48,5 +48,5 @@ export interface BatchEntry extends Batch {
 export interface ProjectEntry {
   project: Project;
   materials: MaterialEntry[];
-  batches: BatchEntry[];
+  purchases: PurchaseEntry[];
 }

@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
 import { decimal } from './decimal';
-import { formatExact } from './format';
 import { STATUSES } from './lifecycle';
 import { MAX_LENGTH, MAX_PHOTOS } from './limits';
 import { faultIn, MONEY, PACKS, QUANTITY, WASTE, type NumberRule } from './numberRules';
 import { Refusal } from './Refusal';
+import { formatExact } from './wording/format';
 
 /** Trimmed text. It is required when there is a message for leaving it blank. */
 const text = (max: number, whenBlank?: string) =>
@@ -78,13 +78,13 @@ export const quoteFields = z.object({
 });
 export const quoteRecord = z.object({ id, materialId: id, ...quoteFields.shape });
 
-export const batchFields = z.object({
+export const purchaseFields = z.object({
   date: z.iso.date('Choose a date'),
   store: text(MAX_LENGTH.store),
   amountPaid: number(MONEY),
   note: text(MAX_LENGTH.note),
 });
-export const batchRecord = z.object({ id, projectId: id, ...batchFields.shape });
+export const purchaseRecord = z.object({ id, projectId: id, ...purchaseFields.shape });
 
 export const lineFields = z.object({
   materialId: id,
@@ -95,7 +95,7 @@ export const lineFields = z.object({
 });
 export const lineRecord = z.object({ id, batchId: id, ...lineFields.shape });
 
-export const imageRecord = z.object({
+export const photoRecord = z.object({
   id,
   ownerType: z.enum(['material', 'batch']),
   ownerId: id,
@@ -106,7 +106,7 @@ export const imageRecord = z.object({
 });
 
 /** An image apart from its owner, as a form holds it before the first save. */
-export const photo = z.omit(imageRecord, { ownerType: true, ownerId: true });
+export const photo = z.omit(photoRecord, { ownerType: true, ownerId: true });
 export const photoList = z
   .array(photo)
   .check(z.maxLength(MAX_PHOTOS, `Keep at most ${MAX_PHOTOS} photos`));

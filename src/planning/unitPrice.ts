@@ -1,5 +1,4 @@
 import { decimal, divide, type Decimal } from './decimal';
-import { formatExact, withUnit } from './format';
 import { least } from './lists';
 import type { Pack } from './packs';
 
@@ -38,11 +37,3 @@ export function unitPriceOf({ packSize, packPrice }: Pack, basis: number): UnitP
     isUnderACent: price.gt(0) && price.times(100).lt(packSize),
   };
 }
-
-/** Only a free pack shows as zero. */
-export const formatUnitPrice = (price: UnitPrice, format: (amount: Decimal) => string): string =>
-  price.isUnderACent ? `under ${format(decimal(0.01))}` : format(price.amount);
-
-/** per kg, per 100 pcs. */
-export const formatPer = ({ basis }: UnitPrice, unit: string): string =>
-  `per ${basis === 1 ? unit : withUnit(formatExact(basis), unit)}`;

@@ -1,5 +1,5 @@
 import type { Database, Transaction } from '@/db/database';
-import { deleteBatch, readBatches, saveBatch } from '@/db/services/batches';
+import { deletePurchase, readBatches, savePurchase } from '@/db/services/purchases';
 import {
   changeMaterialPhotos,
   deleteMaterial,
@@ -10,7 +10,7 @@ import {
   copyProject,
   createProject,
   deleteProject,
-  moveProject,
+  changeProjectStatus,
   readProject,
   readProjectEntry,
   updateProject,
@@ -19,8 +19,8 @@ import { deleteQuote, saveQuote, selectQuote } from '@/db/services/quotes';
 import type { Transition } from '@/planning/lifecycle';
 import { withRecord } from '@/planning/lists';
 import type {
-  Batch,
-  BatchInput,
+  Purchase,
+  PurchaseInput,
   Material,
   MaterialInput,
   Photo,
@@ -54,8 +54,8 @@ const selectionPatch =
   });
 
 async function batchPatch(tx: Transaction, projectId: string, id: string): Promise<Patch> {
-  const [batch] = await readBatches(tx, projectId, id);
-  return ({ batches }) => ({ batches: withRecord(batches, id, batch) });
+  const [purchase] = await readBatches(tx, projectId, id);
+  return ({ purchases }) => ({ purchases: withRecord(purchases, id, purchase) });
 }
 
 /**
@@ -103,8 +103,8 @@ export function createActions(database: Database, store: ProjectStore, sweep: ()
       return id;
     },
     copyProject: (id: string) => addProject((tx) => copyProject(tx, id)),
-    moveProject: (id: string, transition: Transition) =>
-      change(id, (tx) => moveProject(tx, id, transition)),
+    changeProjectStatus: (id: string, transition: Transition) =>
+      change(id, (tx) => changeProjectStatus(tx, id, transition)),
     async deleteProject(id: string) {
       await database.write((tx) => deleteProject(tx, id));
       store.setState((state) => withoutProject(state, id));
@@ -142,16 +142,16 @@ export function createActions(database: Database, store: ProjectStore, sweep: ()
         (tx) => readProjectEntry(tx, material.projectId).then((entry) => () => entry),
       ),
 
-    saveBatch: (projectId: string, input: BatchInput, id?: string) =>
+    savePurchase: (projectId: string, input: PurchaseInput, id?: string) =>
       change(
         projectId,
-        (tx) => saveBatch(tx, projectId, input, id),
+        (tx) => savePurchase(tx, projectId, input, id),
         (tx, savedId) => batchPatch(tx, projectId, savedId),
       ),
-    deleteBatch: ({ projectId, id }: Batch) =>
+    deletePurchase: ({ projectId, id }: Purchase) =>
       change(
         projectId,
-        (tx) => deleteBatch(tx, projectId, id),
+        (tx) => deletePurchase(tx, projectId, id),
         (tx) => batchPatch(tx, projectId, id),
       ).finally(sweep),
   };

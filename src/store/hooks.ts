@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useDeferredValue, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import type { MaterialPlan } from '@/planning/materialPlan';
-import { findMaterial, type ProjectPlan } from '@/planning/projectPlan';
+import type { MaterialFigures } from '@/planning/materialFigures';
+import { findFigures, type ProjectPlan } from '@/planning/projectPlan';
 import type { Project } from '@/planning/records';
 import type { ProjectState } from './projectStore';
 import type { Runtime } from './runtime';
@@ -57,6 +57,6 @@ export function usePlan(projectId: string): ProjectPlan {
   return useLastKnown(useLoadedPlan(projectId));
 }
 
-export function useMaterialPlan(plan: ProjectPlan, materialId: string): MaterialPlan {
-  return useLastKnown(findMaterial(plan, materialId));
+export function useMaterialFigures(plan: ProjectPlan, materialId: string): MaterialFigures {
+  return useLastKnown(findFigures(plan, materialId));
 }

@@ -34,7 +34,7 @@ export function withPatch(state: ProjectState, project: Project, patch?: Patch):
   const entry = {
     project,
     materials: plan.materials.map(({ material }) => material),
-    batches: plan.batches,
+    purchases: plan.purchases,
   };
   return withEntry(state, { ...entry, ...patch?.(entry) });
 }

@@ -1,7 +1,7 @@
 import { createBackups, type Backups } from '@/backup/backups';
 import { createSnapshots } from '@/backup/snapshot';
 import { openDatabase } from '@/db/database';
-import { readImageFileNames } from '@/db/services/images';
+import { readPhotoFileNames } from '@/db/services/photos';
 import { readProjects } from '@/db/services/projects';
 import type { Device } from '@/device/device';
 import { readDraft, type Draft } from '@/photos/draft';
@@ -31,7 +31,7 @@ export async function startRuntime(device: Device): Promise<Runtime> {
 
   const snapshots = createSnapshots(database, files.snapshots);
   const library = createPhotoLibrary(files.photos, crypto, async () => [
-    ...(await database.read(readImageFileNames)),
+    ...(await database.read(readPhotoFileNames)),
     ...(await snapshots.fileNames()),
     ...((await readDraft(files.drafts))?.fileNames ?? []),
   ]);

@@ -101,5 +101,5 @@ test('a selection that cannot be saved is taken back', async () => {
   await see('Could not change the selection');
   await press('OK');
   expect(await see('Select this quote')).toBeOnTheScreen();
-  expect(device.tick).toHaveBeenCalledTimes(1);
+  expect(device.playHaptic).toHaveBeenCalledTimes(1);
 });

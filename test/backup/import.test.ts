@@ -75,7 +75,7 @@ const REFUSED = [
     ['no valid export date', (b) => delete b.exportedAt],
     ['no list of lines', (b) => delete b.lines],
     [
-      'Image 1 (of “Floor tiles”) is damaged: its picture does not match its hash.',
+      'Image 1 (of “Floor tiles”) is damaged: its photo does not match its hash.',
       (b) => (b.images[0].sha256 = b.images[1].sha256),
     ],
     [

@@ -5,7 +5,7 @@ import { explain } from '@/device/failures';
 import { fakeDevice } from '../fakes/device';
 import { memorySqlite } from '../fakes/sqlite';
 import { startApp, startWithBathroom, startWithHousehold } from '../support/app';
-import { aBatch, aLine, aMaterial } from '../support/inputs';
+import { aPurchase, aLine, aMaterial } from '../support/inputs';
 
 const schemaOf = async (sqlite) => (await sqlite.query('PRAGMA user_version'))[0][0];
 
@@ -13,7 +13,7 @@ test('a write that fails halfway leaves nothing behind', async () => {
   const { actions, records, plan, projectId, material } = await startWithBathroom();
   const before = [await records(), plan(projectId)];
   const lines = [aLine(material.id, 4, 5), aLine('no such material', 1, 1)];
-  await expect(actions.saveBatch(projectId, aBatch({ lines }))).rejects.toThrow();
+  await expect(actions.savePurchase(projectId, aPurchase({ lines }))).rejects.toThrow();
   expect([await records(), plan(projectId)]).toEqual(before);
 });
 
@@ -21,7 +21,10 @@ test('a full disk is named, loses nothing, and can be tried again', async () => 
   const { actions, records, device, projectId, material } = await startWithBathroom();
   const before = await records();
   const save = () =>
-    actions.saveBatch(projectId, aBatch({ lines: Array(600).fill(aLine(material.id, 1, 5)) }));
+    actions.savePurchase(
+      projectId,
+      aPurchase({ lines: Array(600).fill(aLine(material.id, 1, 5)) }),
+    );
 
   await device.sqlite.exec('PRAGMA max_page_count = 1');
   expect(await save().catch(explain)).toMatch(/out of storage/);

@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { expoPages } from '@/device/expo/pages';
-import { HostedPage } from '@/screens/parts/HostedPage';
+import { HostedPage } from '@/screens/pages/HostedPage';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 

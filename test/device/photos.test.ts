@@ -61,7 +61,7 @@ test.each([
   expect(await source.recoverPicks()).toEqual(expected);
 });
 
-/** Plays a picture of this upright size, and returns the native objects that are not yet released. */
+/** Plays a photo of this upright size, and returns the native objects that are not yet released. */
 function manipulate(size, saveError?) {
   const alive = new Set();
   function native(object) {
@@ -96,7 +96,7 @@ test.each([
   expect([alive.size, discard.mock.calls]).toEqual([0, [['file:///out.jpg']]]);
 });
 
-test('a file that is no picture and a full disk are told apart, and free their memory', async () => {
+test('a file that is no photo and a full disk are told apart, and free their memory', async () => {
   const first = manipulate(null);
   expect(await source.prepare('file:///a.pdf', 2048)).toBeNull();
   const second = manipulate({ width: 1, height: 1 }, new Error('ENOSPC'));

@@ -76,13 +76,13 @@ for (const [origin, choice] of Object.entries({
   });
 }
 
-test('a false picture and an eleventh are refused, and a discarded form leaves no file', async ({
+test('a false photo and an eleventh are refused, and a discarded form leaves no file', async ({
   app,
   page,
 }) => {
   await openNewMaterial(app);
   await addPhotos(app, { name: 'plan.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('%PDF') });
-  await expect(app.sheet).toContainText('could not be read as a picture');
+  await expect(app.sheet).toContainText('could not be read as a photo');
   await app.tap('OK');
   await addPhotos(app, Array(11).fill(SMALL));
   await expect(app.sheet).toContainText('1 file did not fit');

@@ -18,7 +18,7 @@ async function touch(page, ...fingers) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-/** Waits until the picture has this left edge and width. */
+/** Waits until the photo has this left edge and width. */
 const expectPlace = (page, label, x, width) =>
   expect
     .poll(() => page.getByAltText(label).filter({ visible: true }).boundingBox())

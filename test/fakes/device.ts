@@ -16,7 +16,7 @@ export async function fakeDevice({ sqlite, files = memoryFiles() } = {}) {
     backupPicker: fakeBackupPicker(files.cache),
     pages: fakePages('loaded'),
     regionCurrency: () => 'EUR',
-    tick: jest.fn(),
+    playHaptic: jest.fn(),
     onBackKey: () => () => {},
   };
 }

@@ -2,7 +2,7 @@ import { Buffer } from 'node:buffer';
 import { explain } from '@/device/failures';
 import { readDraft } from '@/photos/draft';
 import { startApp, startWithBathroom } from '../support/app';
-import { aBatch } from '../support/inputs';
+import { aPurchase } from '../support/inputs';
 
 const ABC = 'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad.jpg';
 const nextTick = () => new Promise((resolve) => setTimeout(resolve));
@@ -54,7 +54,7 @@ test.each([[[]], ['denied']])('the answer %j changes nothing', async (picks) => 
   expect([photos, photoFiles(), await device.files.drafts.list()]).toEqual([[], [], []]);
 });
 
-test('what is no picture or has no room is counted, and every temporary copy goes', async () => {
+test('what is no photo or has no room is counted, and every temporary copy goes', async () => {
   const { add, photos, device } = await withForm(2);
   const picks = ['plan.pdf', 'a', 'b', 'c'];
   expect(await add(picks)).toEqual({ unreadable: 1, overLimit: 2 });
@@ -89,7 +89,7 @@ test('a copy shares material photos but no receipts, and the last owner takes th
     await withForm();
   await addPhotos(material, 'abc');
   await add(['receipt']);
-  await actions.saveBatch(projectId, aBatch({ photos }));
+  await actions.savePurchase(projectId, aPurchase({ photos }));
   close();
   const [first, second] = [
     await actions.copyProject(projectId),

@@ -1,19 +1,17 @@
 import { pageAfterSwipe, panned, WHOLE, zoomed } from '@/components/photos/zoom';
 
 const frame = { width: 400, height: 800 };
-const picture = { width: 2000, height: 1000 };
+const photo = { width: 2000, height: 1000 };
 
 test('zoom keeps the point under the fingers, and stays between 1 and 5', () => {
   expect(zoomed(WHOLE, 3, { x: 100, y: 50 }, frame, frame)).toEqual({ scale: 3, x: -200, y: -100 });
-  expect([0.2, 9].map((scale) => zoomed(WHOLE, scale, WHOLE, picture, frame).scale)).toEqual([
-    1, 5,
-  ]);
+  expect([0.2, 9].map((scale) => zoomed(WHOLE, scale, WHOLE, photo, frame).scale)).toEqual([1, 5]);
 });
 
-test('panning stops at the edges of the picture', () => {
+test('panning stops at the edges of the photo', () => {
   const far = { x: 9999, y: 9999 };
-  expect(panned({ ...WHOLE, scale: 2 }, far, picture, frame)).toEqual({ scale: 2, x: 200, y: 0 });
-  expect(panned({ ...WHOLE, scale: 5 }, far, picture, frame)).toEqual({ scale: 5, x: 800, y: 100 });
+  expect(panned({ ...WHOLE, scale: 2 }, far, photo, frame)).toEqual({ scale: 2, x: 200, y: 0 });
+  expect(panned({ ...WHOLE, scale: 5 }, far, photo, frame)).toEqual({ scale: 5, x: 800, y: 100 });
 });
 
 test.each([

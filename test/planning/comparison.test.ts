@@ -1,9 +1,8 @@
 import * as fc from 'fast-check';
-import { formatMoney } from '@/planning/format';
-import { betterSwitch } from '@/planning/materialPlan';
-import { describeSwitch } from '@/planning/phrases';
-import { formatPer, formatUnitPrice } from '@/planning/unitPrice';
-import { verdictOn } from '@/planning/verdict';
+import { betterSwitch } from '@/planning/materialFigures';
+import { formatMoney, formatPer, formatUnitPrice } from '@/planning/wording/format';
+import { describeSwitch } from '@/planning/wording/phrases';
+import { verdictOn } from '@/planning/wording/verdict';
 import { money, quantity, waste } from '../support/arbitraries';
 import { aJob, aQuote, plain, SEEDED } from '../support/inputs';
 
@@ -23,13 +22,13 @@ test.each([
   ['only the lowest unit price is badged', [1, 0], '1@3 2@5 4@8', ['A cost', 'B', 'C unit']],
   ['a lone quote is badged', [1, 0], '1@3', ['A cost']],
 ])('%s', (_, need, packs, expected) => {
-  const { options, plan } = aJob({ need, quotes: quotesOf(packs) });
+  const { options, figures } = aJob({ need, quotes: quotesOf(packs) });
   expect(
     options.map(
       (o) => o.quote.label + (o.lowestCost ? ' cost' : '') + (o.lowestUnitPrice ? ' unit' : ''),
     ),
   ).toEqual(expected);
-  expect(plan.choice).toBeNull();
+  expect(figures.choice).toBeNull();
 });
 
 test('the order of costs does not depend on the order of entry', () => {
@@ -108,8 +107,8 @@ test.each([
   [1, [[2, 20]], null],
   [undefined, [], null],
 ])('switching from quote %s with %j bought', (selected, bought, expected) => {
-  const { plan, options } = aJob({ quotes: quotesOf('5@8 20@30'), selected, bought });
-  const better = betterSwitch(plan);
-  expect(better && describeSwitch(better, plan, 'EUR')).toBe(expected);
+  const { figures, options } = aJob({ quotes: quotesOf('5@8 20@30'), selected, bought });
+  const better = betterSwitch(figures);
+  expect(better && describeSwitch(better, figures, 'EUR')).toBe(expected);
   expect(options[0]).toMatchObject({ quote: { label: 'A' }, lowestCost: true });
 });

@@ -47,12 +47,12 @@ test.each([
   [[23, 10], [4, 5], '5.3', '0', 2, 79],
   [[23, 10], [6, 5], '0', '4.7', 0, 100],
 ])('need %j with %j bought', (need, bought, ...expected) => {
-  const { plan } = aJob({ need, quotes: [aQuote(bought[1], 1)], selected: 0, bought: [bought] });
+  const { figures } = aJob({ need, quotes: [aQuote(bought[1], 1)], selected: 0, bought: [bought] });
   expect([
-    plan.shortage.toFixed(),
-    plan.extra.toFixed(),
-    plan.choice.remaining.packs,
-    percentBought(plan),
+    figures.shortage.toFixed(),
+    figures.extra.toFixed(),
+    figures.choice.remaining.packs,
+    percentBought(figures),
   ]).toEqual(expected);
 });
 
@@ -74,7 +74,7 @@ test('within the tolerance the packs cover the need, and one fewer would not', (
       expect(reach(packs).gte(needed)).toBe(true);
       expect(packs === 1 || reach(packs - 1).lt(needed)).toBe(true);
       expect(
-        aJob({ need: [requiredQty, wastePct], bought: [[packs, packSize]] }).plan.isCovered,
+        aJob({ need: [requiredQty, wastePct], bought: [[packs, packSize]] }).figures.isCovered,
       ).toBe(true);
     }),
     { ...SEEDED, numRuns: 500 },
@@ -84,14 +84,14 @@ test('within the tolerance the packs cover the need, and one fewer would not', (
 test('surplus, shortage and extra are never negative', () => {
   fc.assert(
     fc.property(quantity, waste, quantity, fc.nat(50), (required, wastePct, size, packs) => {
-      const { plan } = aJob({
+      const { figures } = aJob({
         need: [required, wastePct],
         quotes: [aQuote(size, 1)],
         selected: 0,
         bought: [[packs, size]],
       });
       expect(
-        [plan.choice.surplus, plan.shortage, plan.extra].filter((value) => value.lt(0)),
+        [figures.choice.surplus, figures.shortage, figures.extra].filter((value) => value.lt(0)),
       ).toEqual([]);
     }),
     SEEDED,

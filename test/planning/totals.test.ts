@@ -1,7 +1,11 @@
-import { describeForecast, describePaidAgainstBudget, describeVariance } from '@/planning/findings';
+import {
+  describeForecast,
+  describePaidAgainstBudget,
+  describeVariance,
+} from '@/planning/wording/findings';
 import { aJob, aQuote, plain } from '../support/inputs';
 
-const planned48 = (job) => aJob({ quotes: [aQuote(5, 8)], selected: 0, ...job }).project;
+const planned48 = (job) => aJob({ quotes: [aQuote(5, 8)], selected: 0, ...job }).plan;
 
 test.each([
   [{ budget: 40 }, '-8'],

@@ -3,7 +3,7 @@ import { isActive } from '@/planning/lifecycle';
 import { Refusal } from '@/planning/Refusal';
 import { startApp, startWithBathroom, withoutDate } from '../support/app';
 import { money, name, quantity, text, waste } from '../support/arbitraries';
-import { aBatch, aLine, aMaterial, SEEDED } from '../support/inputs';
+import { aPurchase, aLine, aMaterial, SEEDED } from '../support/inputs';
 
 const project = (step) => ({
   name: step.name,
@@ -25,14 +25,14 @@ const quote = (step) => ({
   note: step.note,
 });
 const batch = (step, fields) =>
-  aBatch({ store: step.note, amountPaid: step.money, note: step.note, ...fields });
+  aPurchase({ store: step.note, amountPaid: step.money, note: step.note, ...fields });
 
 /** Each gets the app, random values, and a project, material, quote and batch that exist, where any do. */
 const OPERATIONS = {
   addProject: ({ actions }, step) => actions.saveProject(project(step)),
   editProject: ({ actions }, step, { p }) => p && actions.saveProject(project(step), p.id),
   move: ({ actions }, step, { p }) =>
-    p && actions.moveProject(p.id, ['complete', 'archive', 'reopen'][step.packs % 3]),
+    p && actions.changeProjectStatus(p.id, ['complete', 'archive', 'reopen'][step.packs % 3]),
   copy: ({ actions }, _, { p }) => p && actions.copyProject(p.id),
   deleteProject: ({ actions }, _, { p }) => p && actions.deleteProject(p.id),
   addMaterial: ({ actions }, step, { p }) => p && actions.saveMaterial(p.id, material(step)),
@@ -45,13 +45,13 @@ const OPERATIONS = {
   editQuote: ({ actions }, step, { m, q }) => q && actions.saveQuote(m, quote(step), q.id),
   select: ({ actions }, _, { m, q }) => m && actions.selectQuote(m, q?.id ?? null),
   deleteQuote: ({ actions }, _, { m, q }) => q && actions.deleteQuote(m, q.id),
-  addBatch: ({ actions }, step, { m, q }) =>
+  addPurchase: ({ actions }, step, { m, q }) =>
     m &&
-    actions.saveBatch(
+    actions.savePurchase(
       m.projectId,
       batch(step, { lines: [aLine(m.id, step.packs, step.quantity, q?.id)] }),
     ),
-  editBatch: ({ actions, library }, step, { b }) =>
+  editPurchase: ({ actions, library }, step, { b }) =>
     b &&
     library.withoutSweep(async () => {
       const receipt = {
@@ -61,9 +61,9 @@ const OPERATIONS = {
         height: 1,
         createdAt: '2027-01-05T10:00:00Z',
       };
-      await actions.saveBatch(b.projectId, batch(step, { photos: [receipt] }), b.id);
+      await actions.savePurchase(b.projectId, batch(step, { photos: [receipt] }), b.id);
     }),
-  deleteBatch: ({ actions }, _, { b }) => b && actions.deleteBatch(b),
+  deletePurchase: ({ actions }, _, { b }) => b && actions.deletePurchase(b),
 };
 
 const names = Object.keys(OPERATIONS);

@@ -1,16 +1,16 @@
 import { newestFirst } from '@/planning/lists';
 import { startWithBathroom } from '../support/app';
-import { aBatch, aLine, aMaterial, aProject, aQuote } from '../support/inputs';
+import { aPurchase, aLine, aMaterial, aProject, aQuote } from '../support/inputs';
 
 afterEach(() => jest.useRealTimers());
 
 test('a project moves through its statuses', async () => {
   const { actions, plan, projectId } = await startWithBathroom();
   const after = async (change) => change.then(() => plan(projectId).project.status);
-  const move = (transition) => after(actions.moveProject(projectId, transition));
+  const move = (transition) => after(actions.changeProjectStatus(projectId, transition));
 
   expect([await move('complete'), await move('reopen')]).toEqual(['completed', 'planning']);
-  expect(await after(actions.saveBatch(projectId, aBatch()))).toBe('purchasing');
+  expect(await after(actions.savePurchase(projectId, aPurchase()))).toBe('purchasing');
   expect([await move('complete'), await move('archive')]).toEqual(['completed', 'archived']);
   await expect(move('complete')).rejects.toThrow('You cannot complete a project that is archived.');
   expect(await move('reopen')).toBe('purchasing');
@@ -20,8 +20,8 @@ test.each(['complete', 'archive'])(
   'after %s, storage refuses every change but Copy and Delete',
   async (transition) => {
     const { actions, records, projectId, material, quoteId } = await startWithBathroom();
-    const batchId = await actions.saveBatch(projectId, aBatch());
-    await actions.moveProject(projectId, transition);
+    const batchId = await actions.savePurchase(projectId, aPurchase());
+    await actions.changeProjectStatus(projectId, transition);
     const before = await records();
 
     for (const change of [
@@ -34,9 +34,9 @@ test.each(['complete', 'archive'])(
       () => actions.saveQuote(material, aQuote(1, 1), quoteId),
       () => actions.selectQuote(material, null),
       () => actions.deleteQuote(material, quoteId),
-      () => actions.saveBatch(projectId, aBatch()),
-      () => actions.saveBatch(projectId, aBatch(), batchId),
-      () => actions.deleteBatch({ projectId, id: batchId }),
+      () => actions.savePurchase(projectId, aPurchase()),
+      () => actions.savePurchase(projectId, aPurchase(), batchId),
+      () => actions.deletePurchase({ projectId, id: batchId }),
     ]) {
       await expect(change()).rejects.toThrow(/Reopen it/);
     }
@@ -48,11 +48,11 @@ test.each(['complete', 'archive'])(
 test('the currency is locked while there is a purchase, and converts nothing', async () => {
   const { actions, plan, projectId } = await startWithBathroom();
   const toDollars = () => actions.saveProject(aProject({ currencyCode: 'usd' }), projectId);
-  const id = await actions.saveBatch(projectId, aBatch());
+  const id = await actions.savePurchase(projectId, aPurchase());
   await expect(toDollars()).rejects.toThrow(/currency cannot change/);
   await actions.saveProject(aProject({ budget: 40 }), projectId);
 
-  await actions.deleteBatch({ projectId, id });
+  await actions.deletePurchase({ projectId, id });
   await toDollars();
   expect(plan(projectId).project).toMatchObject({ currencyCode: 'USD', status: 'purchasing' });
   expect(plan(projectId).totals.planned.toFixed()).toBe('48');
@@ -63,7 +63,7 @@ test('a copy has the plan in its order, its own selection and no purchases', asy
   const chosen = await actions.saveQuote(material, aQuote(5, 8, 'Second'));
   await actions.saveQuote(material, aQuote(5, 8, 'Third'));
   await actions.selectQuote(material, chosen);
-  await actions.saveBatch(projectId, aBatch({ lines: [aLine(material.id, 4, 5)] }));
+  await actions.savePurchase(projectId, aPurchase({ lines: [aLine(material.id, 4, 5)] }));
 
   const copy = plan(await actions.copyProject(projectId));
   const { quotes, selectedQuoteId } = copy.materials[0].material;
@@ -75,7 +75,7 @@ test('a copy has the plan in its order, its own selection and no purchases', asy
   expect(quotes.map(({ label }) => label)).toEqual(['Store', 'Second', 'Third']);
   expect(selectedQuoteId).toBe(quotes[1].id);
   expect(selectedQuoteId).not.toBe(chosen);
-  expect(copy.batches).toEqual([]);
+  expect(copy.purchases).toEqual([]);
 });
 
 test('a long name is shortened so that its copy fits', async () => {
@@ -87,7 +87,7 @@ test('a long name is shortened so that its copy fits', async () => {
 test('deleting a project unlinks its copies, read-only ones too, without dating a change', async () => {
   const { actions, plan, records, projectId } = await startWithBathroom();
   const copyId = await actions.copyProject(projectId);
-  await actions.moveProject(copyId, 'archive');
+  await actions.changeProjectStatus(copyId, 'archive');
   const { project } = plan(copyId);
   await actions.deleteProject(projectId);
   expect((await records()).projects).toEqual([{ ...project, copiedFromId: null }]);

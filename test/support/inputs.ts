@@ -31,7 +31,7 @@ export const aQuote = (packSize, packPrice, label = 'Store') => ({
   note: '',
 });
 
-export const aBatch = (fields = {}) => ({
+export const aPurchase = (fields = {}) => ({
   date: '2027-01-05',
   store: '',
   amountPaid: 0,
@@ -70,18 +70,18 @@ export function aJob({
     selectedQuoteId: quotes[selected]?.id ?? null,
   });
   const lines = bought.map(([packs, size]) => aLine('m', packs, size));
-  const batches =
-    lines.length > 0 || paid !== undefined ? [aBatch({ lines, amountPaid: paid ?? 0 })] : [];
-  const project = planProject({
+  const purchases =
+    lines.length > 0 || paid !== undefined ? [aPurchase({ lines, amountPaid: paid ?? 0 })] : [];
+  const plan = planProject({
     project: aProject({ budget, status }),
     materials: [material],
-    batches,
+    purchases,
   });
   return {
-    project,
+    plan,
     material,
     lines,
-    plan: project.materials[0],
+    figures: plan.materials[0],
     options: compare(material, quotes).options,
   };
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { formatExact } from '@/planning/format';
 import type { Counts } from '@/planning/records';
+import { formatExact } from '@/planning/wording/format';
 import { Rows } from '../ui/Card';
 import { Spread } from '../ui/Spread';
 import { Caption, Text } from '../ui/Text';

@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { formatQuantity } from '@/planning/format';
-import type { MaterialValues } from '@/planning/forms';
+import type { MaterialValues } from '@/planning/input/forms';
+import { readNumber } from '@/planning/input/readNumber';
 import { quantityIn, WASTE } from '@/planning/numberRules';
 import { neededFor } from '@/planning/packs';
-import { readNumber } from '@/planning/readNumber';
+import { formatQuantity } from '@/planning/wording/format';
 import { NumberField } from '../numbers/NumberField';
 import { ChipRow } from '../ui/Chip';
 import { FieldPair } from '../ui/form/FieldPair';

@@ -1,15 +1,15 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import { formatCount, formatMoney, formatQuantity } from '@/planning/format';
-import { betterSwitch, type MaterialPlan } from '@/planning/materialPlan';
-import { describeGap, describeSwitch } from '@/planning/phrases';
+import { betterSwitch, type MaterialFigures } from '@/planning/materialFigures';
 import { percentBought } from '@/planning/progress';
+import { formatCount, formatMoney, formatQuantity } from '@/planning/wording/format';
+import { describeGap, describeSwitch } from '@/planning/wording/phrases';
 import { Badge } from '../ui/Badge';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Lead, Spread } from '../ui/Spread';
 import { Caption, Span, Text } from '../ui/Text';
 
-function describeChoice({ material: { quotes, unit }, choice }: MaterialPlan): string {
+function describeChoice({ material: { quotes, unit }, choice }: MaterialFigures): string {
   if (choice) {
     return `${formatCount(choice.packs, 'pack')} × ${formatQuantity(choice.quote.packSize, unit)} · ${choice.quote.label}`;
   }
@@ -20,20 +20,20 @@ function describeChoice({ material: { quotes, unit }, choice }: MaterialPlan): s
 }
 
 interface MaterialRowProps {
-  plan: MaterialPlan;
+  figures: MaterialFigures;
   currency: string;
   isReadOnly: boolean;
   onOpen: (materialId: string) => void;
 }
 
 export const MaterialRow = memo(function MaterialRow({
-  plan,
+  figures,
   currency,
   isReadOnly,
   onOpen,
 }: MaterialRowProps) {
-  const { material, needed, purchased, choice, isCovered } = plan;
-  const better = !isReadOnly && betterSwitch(plan);
+  const { material, needed, purchased, choice, isCovered } = figures;
+  const better = !isReadOnly && betterSwitch(figures);
   const shortTone = purchased.gt(0) ? 'warning' : 'neutral';
   return (
     <Pressable
@@ -41,7 +41,7 @@ export const MaterialRow = memo(function MaterialRow({
       onPress={() => onOpen(material.id)}
       className="flex-row gap-3 py-3 active:opacity-60"
     >
-      <ProgressRing percent={percentBought(plan)} />
+      <ProgressRing percent={percentBought(figures)} />
       <View className="flex-1 gap-0.5">
         <Spread>
           <Lead>
@@ -63,14 +63,14 @@ export const MaterialRow = memo(function MaterialRow({
             </Caption>
           )}
         </Spread>
-        <Caption>{describeChoice(plan)}</Caption>
+        <Caption>{describeChoice(figures)}</Caption>
         <Spread>
           <Caption>{formatQuantity(purchased, material.unit)} bought</Caption>
-          <Badge label={describeGap(plan)} tone={isCovered ? 'accent' : shortTone} />
+          <Badge label={describeGap(figures)} tone={isCovered ? 'accent' : shortTone} />
         </Spread>
         {better && (
           <Caption weight="semibold" color="info">
-            {describeSwitch(better, plan, currency)}
+            {describeSwitch(better, figures, currency)}
           </Caption>
         )}
       </View>

@@ -1,4 +1,4 @@
-import { fieldText } from '@/planning/readNumber';
+import { fieldText } from '@/planning/input/readNumber';
 import { Chip } from '../ui/Chip';
 import { FieldMessage } from '../ui/form/FieldMessage';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { canBecomeValid, readNumber } from '@/planning/input/readNumber';
 import type { NumberRule } from '@/planning/numberRules';
-import { canBecomeValid, readNumber } from '@/planning/readNumber';
 import { useField, type FieldProps } from '../ui/form/useField';
 
 export interface NumberInputProps<Values extends FieldValues> extends FieldProps<Values> {

@@ -37,7 +37,7 @@ export function PhotoImage({ fileName, locate, label, look }: PhotoImageProps) {
         />
         {isFull && (
           <Text color="on-hero" className="px-8 text-center">
-            This picture’s file is missing or damaged.
+            This photo’s file is missing or damaged.
           </Text>
         )}
       </View>

@@ -47,7 +47,7 @@ export function PhotoPager({ noun, photos, page, locate, onTurn }: PhotoPagerPro
   const [frame, setFrame] = useState<Size>({ width, height });
   const { gesture, zoom, position, shownScale, zoomTo } = useViewerGestures({
     frame,
-    picture: photos[page] ?? frame,
+    photo: photos[page] ?? frame,
     page,
     pages: photos.length,
     onTurn,

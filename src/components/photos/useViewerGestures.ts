@@ -10,14 +10,14 @@ const BRIEFLY = { duration: 200 };
 
 interface Stage {
   frame: Size;
-  picture: Size;
+  photo: Size;
   page: number;
   pages: number;
   onTurn: (page: number) => void;
 }
 
 /** Pinch, double tap, pan and swipe, all worked out on the UI thread. */
-export function useViewerGestures({ frame, picture, page, pages, onTurn }: Stage) {
+export function useViewerGestures({ frame, photo, page, pages, onTurn }: Stage) {
   const zoom = useSharedValue(WHOLE);
   /** The page in view, with a fraction during a swipe. */
   const position = useSharedValue(page);
@@ -41,7 +41,7 @@ export function useViewerGestures({ frame, picture, page, pages, onTurn }: Stage
       zoom.get(),
       scale,
       { x: x - frame.width / 2, y: y - frame.height / 2 },
-      picture,
+      photo,
       frame,
     );
   };
@@ -64,7 +64,7 @@ export function useViewerGestures({ frame, picture, page, pages, onTurn }: Stage
     .onChange(({ changeX, changeY, numberOfPointers }) => {
       'worklet';
       if (zoom.get().scale > 1) {
-        zoom.set(panned(zoom.get(), { x: changeX, y: changeY }, picture, frame));
+        zoom.set(panned(zoom.get(), { x: changeX, y: changeY }, photo, frame));
       } else if (numberOfPointers === 1) position.set(position.get() - changeX / frame.width);
     })
     .onEnd(({ velocityX }) => {

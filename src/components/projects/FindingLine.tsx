@@ -1,4 +1,4 @@
-import type { Finding } from '@/planning/findings';
+import type { Finding } from '@/planning/wording/findings';
 import { Caption, type TextColor } from '../ui/Text';
 
 const COLORS: Record<Finding['mood'], TextColor> = {

@@ -1,7 +1,7 @@
 import type { Decimal } from '@/planning/decimal';
-import { formatMoney } from '@/planning/format';
-import { describeForecast, describeVariance } from '@/planning/findings';
 import type { ProjectPlan } from '@/planning/projectPlan';
+import { describeForecast, describeVariance } from '@/planning/wording/findings';
+import { formatMoney } from '@/planning/wording/format';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Lead, Spread } from '../ui/Spread';
@@ -15,7 +15,7 @@ interface ForecastProps {
 
 /** Where an active project's spending is heading. */
 export function Forecast({ plan, onRecordPurchase }: ForecastProps) {
-  const { project, totals, shortages, batches } = plan;
+  const { project, totals, shortages, purchases } = plan;
   const money = (amount: Decimal) => formatMoney(amount, project.currencyCode);
   return (
     <Card>
@@ -30,7 +30,7 @@ export function Forecast({ plan, onRecordPurchase }: ForecastProps) {
           ) : (
             <Text weight="semibold">Everything is bought</Text>
           )}
-          {batches.length > 0 && <FindingLine finding={describeVariance(plan)} />}
+          {purchases.length > 0 && <FindingLine finding={describeVariance(plan)} />}
         </Lead>
         <Button label="Record purchase" variant="tint" isCompact onPress={onRecordPurchase} />
       </Spread>

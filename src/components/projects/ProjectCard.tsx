@@ -1,8 +1,8 @@
 import { Pressable, View } from 'react-native';
 import type { Decimal } from '@/planning/decimal';
-import { formatCount, formatMoney } from '@/planning/format';
 import type { ProjectPlan } from '@/planning/projectPlan';
 import type { Project } from '@/planning/records';
+import { formatCount, formatMoney } from '@/planning/wording/format';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { IconButton } from '../ui/IconButton';
 import { Stat } from '../ui/Stat';

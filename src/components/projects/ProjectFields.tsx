@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { currencyName, suggestCurrencies } from '@/planning/currencies';
-import { currencySymbol } from '@/planning/format';
-import { budgetIn, type ProjectValues } from '@/planning/forms';
+import { currencyName, suggestCurrencies } from '@/planning/input/currencies';
+import { budgetIn, type ProjectValues } from '@/planning/input/forms';
 import type { ProjectPlan } from '@/planning/projectPlan';
+import { currencySymbol } from '@/planning/wording/format';
 import { NumberField } from '../numbers/NumberField';
 import { ChipRow } from '../ui/Chip';
 import { Suggestions } from '../ui/form/Suggestions';
@@ -19,7 +19,7 @@ interface ProjectFieldsProps {
 export function ProjectFields({ form, plan }: ProjectFieldsProps) {
   const code = useWatch({ control: form.control, name: 'currencyCode' }).trim().toUpperCase();
   const name = currencyName(code);
-  const isLocked = !!plan?.batches.length;
+  const isLocked = !!plan?.purchases.length;
   const relabelsQuotes =
     !!name &&
     code !== plan?.project.currencyCode &&

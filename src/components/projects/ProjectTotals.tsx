@@ -1,5 +1,5 @@
-import { formatMoney } from '@/planning/format';
 import type { ProjectPlan } from '@/planning/projectPlan';
+import { formatMoney } from '@/planning/wording/format';
 import { HeroCard } from '../ui/HeroCard';
 import { Spread } from '../ui/Spread';
 import { Stat } from '../ui/Stat';

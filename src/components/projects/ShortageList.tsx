@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { formatQuantity } from '@/planning/format';
-import type { MaterialPlan } from '@/planning/materialPlan';
+import type { MaterialFigures } from '@/planning/materialFigures';
+import { formatQuantity } from '@/planning/wording/format';
 import { Badge } from '../ui/Badge';
 import { FoldingRows } from '../ui/FoldingRows';
 import { Lead, Spread } from '../ui/Spread';
 import { Span, Text } from '../ui/Text';
 
-export function ShortageList({ shortages }: { shortages: readonly MaterialPlan[] }) {
+export function ShortageList({ shortages }: { shortages: readonly MaterialFigures[] }) {
   return (
     <View>
       <FoldingRows

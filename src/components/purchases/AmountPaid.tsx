@@ -1,11 +1,11 @@
 import { TextInput, View } from 'react-native';
-import { describeLinePrices } from '@/planning/basket';
 import type { Decimal } from '@/planning/decimal';
-import { currencySymbol, formatMoney } from '@/planning/format';
-import type { BatchValues, LineValues } from '@/planning/forms';
+import type { LineValues, PurchaseValues } from '@/planning/input/forms';
+import { describeLinePrices } from '@/planning/input/purchaseLines';
+import { moneyText } from '@/planning/input/readNumber';
 import { moneyIn } from '@/planning/numberRules';
-import { moreOrLess } from '@/planning/phrases';
-import { moneyText } from '@/planning/readNumber';
+import { currencySymbol, formatMoney } from '@/planning/wording/format';
+import { moreOrLess } from '@/planning/wording/phrases';
 import { usePalette } from '@/theme/usePalette';
 import { NumberMessage } from '../numbers/NumberMessage';
 import { useNumberField } from '../numbers/useNumberField';
@@ -16,15 +16,15 @@ import { Icon } from '../ui/Icon';
 import { Caption, TABULAR, Text } from '../ui/Text';
 
 interface AmountPaidProps {
-  form: Form<BatchValues>;
-  basket: readonly LineValues[];
-  /** The basket at quoted prices. It is offered, and never filled in unasked. */
+  form: Form<PurchaseValues>;
+  typedLines: readonly LineValues[];
+  /** The typedLines at quoted prices. It is offered, and never filled in unasked. */
   estimate: Decimal | null;
   currency: string;
   autoFocus: boolean;
 }
 
-export function AmountPaid({ form, basket, estimate, currency, autoFocus }: AmountPaidProps) {
+export function AmountPaid({ form, typedLines, estimate, currency, autoFocus }: AmountPaidProps) {
   const field = useNumberField({
     form,
     name: 'amountPaid',
@@ -35,7 +35,7 @@ export function AmountPaid({ form, basket, estimate, currency, autoFocus }: Amou
   const palette = usePalette();
   const paid = field.value;
   const difference = paid === undefined ? undefined : estimate?.neg().plus(paid);
-  const linePrices = describeLinePrices(basket, paid, currency);
+  const linePrices = describeLinePrices(typedLines, paid, currency);
   const symbol = currencySymbol(currency);
   const isLong = symbol.length + field.input.value.length > 10;
   return (

@@ -1,7 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { formatShortDay, today, type Day } from '@/planning/days';
-import type { BatchValues } from '@/planning/forms';
+import { today, type Day } from '@/planning/days';
+import type { PurchaseValues } from '@/planning/input/forms';
+import { formatShortDay } from '@/planning/wording/dates';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Suggestions } from '../ui/form/Suggestions';
 import { TextField } from '../ui/form/TextField';
@@ -10,7 +11,7 @@ import { ask } from '../ui/sheet/sheetStore';
 import { DayPicker } from './DayPicker';
 
 interface DateAndStoreProps {
-  form: Form<BatchValues>;
+  form: Form<PurchaseValues>;
   stores: readonly string[];
 }
 

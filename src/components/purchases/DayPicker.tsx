@@ -3,7 +3,8 @@ import type { DateData } from 'react-native-calendars';
 import Calendar from 'react-native-calendars/src/calendar';
 import type { DayProps } from 'react-native-calendars/src/calendar/day';
 import type { CalendarHeaderProps } from 'react-native-calendars/src/calendar/header';
-import { formatDay, today, WEEKDAYS, type Day } from '@/planning/days';
+import { today, type Day } from '@/planning/days';
+import { formatDay, WEEKDAYS } from '@/planning/wording/dates';
 import { IconButton } from '../ui/IconButton';
 import { Caption, Text } from '../ui/Text';
 

@@ -1,11 +1,11 @@
 import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
-import { currencySymbol, withUnit } from '@/planning/format';
-import type { BatchValues } from '@/planning/forms';
+import type { PurchaseValues } from '@/planning/input/forms';
+import { fieldText } from '@/planning/input/readNumber';
 import { moneyIn, PACKS, QUANTITY } from '@/planning/numberRules';
-import { fieldText } from '@/planning/readNumber';
 import type { MaterialEntry, Quote } from '@/planning/records';
+import { currencySymbol, withUnit } from '@/planning/wording/format';
 import { NumberField } from '../numbers/NumberField';
 import { NumberMessage } from '../numbers/NumberMessage';
 import { useNumberField } from '../numbers/useNumberField';
@@ -19,7 +19,7 @@ import { choosePack } from './choosePack';
 import { PackStepper } from './PackStepper';
 
 interface LineFieldsProps {
-  form: Form<BatchValues>;
+  form: Form<PurchaseValues>;
   index: number;
   material: MaterialEntry;
   /** Where the purchase leaves this material. */

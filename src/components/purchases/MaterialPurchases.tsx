@@ -1,32 +1,32 @@
-import { describePacks, describeTrip } from '@/planning/phrases';
-import type { BatchEntry, Material } from '@/planning/records';
+import type { Material, PurchaseEntry } from '@/planning/records';
+import { describeDayAndStore, describePacks } from '@/planning/wording/phrases';
 import { FoldingRows } from '../ui/FoldingRows';
 import { ListRow } from '../ui/ListRow';
 
 interface MaterialPurchasesProps {
   material: Material;
-  batches: readonly BatchEntry[];
-  onOpen: (batchId: string) => void;
+  purchases: readonly PurchaseEntry[];
+  onOpen: (purchaseId: string) => void;
 }
 
 /** The purchases that hold a material, each with the packs of it that were bought. */
-export function MaterialPurchases({ material, batches, onOpen }: MaterialPurchasesProps) {
-  const packsIn = ({ lines }: BatchEntry) =>
+export function MaterialPurchases({ material, purchases, onOpen }: MaterialPurchasesProps) {
+  const packsIn = ({ lines }: PurchaseEntry) =>
     lines
       .filter((line) => line.materialId === material.id)
       .map((line) => describePacks(line.packsBought, line.packSize, material.unit))
       .join(' + ');
   return (
     <FoldingRows
-      items={batches}
+      items={purchases}
       folded={4}
-      renderRow={(batch) => (
+      renderRow={(purchase) => (
         <ListRow
-          key={batch.id}
+          key={purchase.id}
           icon="receipt-outline"
-          title={packsIn(batch)}
-          detail={describeTrip(batch)}
-          onPress={() => onOpen(batch.id)}
+          title={packsIn(purchase)}
+          detail={describeDayAndStore(purchase)}
+          onPress={() => onOpen(purchase.id)}
         />
       )}
     />

@@ -1,6 +1,6 @@
 import { TextInput, View } from 'react-native';
+import { fieldText } from '@/planning/input/readNumber';
 import { PACKS } from '@/planning/numberRules';
-import { fieldText } from '@/planning/readNumber';
 import type { useNumberField } from '../numbers/useNumberField';
 import { IconButton } from '../ui/IconButton';
 import { TABULAR, Text } from '../ui/Text';

@@ -1,51 +1,51 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { outlookWith, quotedEstimate } from '@/planning/basket';
-import type { BatchValues } from '@/planning/forms';
+import type { PurchaseValues } from '@/planning/input/forms';
+import { figuresWithLines, quotedEstimate } from '@/planning/input/purchaseLines';
 import type { ProjectPlan } from '@/planning/projectPlan';
-import type { BatchEntry } from '@/planning/records';
+import type { PurchaseEntry } from '@/planning/records';
 import { storesOf } from '@/planning/shopping';
 import type { Form } from '../ui/form/useField';
 import { Section } from '../ui/Section';
 import { AmountPaid } from './AmountPaid';
-import { BasketLines } from './BasketLines';
 import { DateAndStore } from './DateAndStore';
+import { PurchaseLines } from './PurchaseLines';
 import { StillToBuyChips } from './StillToBuyChips';
 
 interface PurchaseFieldsProps {
-  form: Form<BatchValues>;
+  form: Form<PurchaseValues>;
   plan: ProjectPlan;
   /** The purchase being edited. */
-  batch?: BatchEntry;
+  purchase?: PurchaseEntry;
 }
 
-export function PurchaseFields({ form, plan, batch }: PurchaseFieldsProps) {
+export function PurchaseFields({ form, plan, purchase }: PurchaseFieldsProps) {
   const currency = plan.project.currencyCode;
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
-  const basket = useWatch({ control: form.control, name: 'lines' });
+  const typedLines = useWatch({ control: form.control, name: 'lines' });
   const stores = storesOf(plan);
-  const outlook = outlookWith(basket, plan.materials, batch?.lines ?? []);
+  const figuresById = figuresWithLines(typedLines, plan.materials, purchase?.lines ?? []);
   return (
     <>
       <AmountPaid
         form={form}
-        basket={basket}
-        estimate={quotedEstimate(basket, outlook)}
+        typedLines={typedLines}
+        estimate={quotedEstimate(typedLines, figuresById)}
         currency={currency}
-        autoFocus={!batch}
+        autoFocus={!purchase}
       />
       <DateAndStore form={form} stores={stores} />
       <Section title="What you bought">
-        <BasketLines
+        <PurchaseLines
           form={form}
           lines={fields}
-          outlook={outlook}
+          figuresById={figuresById}
           currency={currency}
           onRemove={remove}
         />
       </Section>
-      {outlook.size > 0 && (
+      {figuresById.size > 0 && (
         <StillToBuyChips
-          materials={[...outlook.values()]}
+          materials={[...figuresById.values()]}
           currency={currency}
           onAdd={(lines) => append(lines, { shouldFocus: false })}
         />

@@ -1,30 +1,30 @@
 import { View } from 'react-native';
-import { formatCount, formatMoney } from '@/planning/format';
-import type { BatchEntry } from '@/planning/records';
+import type { PurchaseEntry } from '@/planning/records';
+import { formatCount, formatMoney } from '@/planning/wording/format';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Caption, Text } from '../ui/Text';
 
 interface PurchaseRowProps {
-  batch: BatchEntry;
+  purchase: PurchaseEntry;
   /** What was bought. */
   detail: string;
   currency: string;
-  onOpen: (batchId: string) => void;
+  onOpen: (purchaseId: string) => void;
 }
 
-export function PurchaseRow({ batch, detail, currency, onOpen }: PurchaseRowProps) {
-  const receipts = batch.photos.length;
+export function PurchaseRow({ purchase, detail, currency, onOpen }: PurchaseRowProps) {
+  const receipts = purchase.photos.length;
   return (
     <ListRow
       icon="receipt-outline"
-      title={batch.store || 'Purchase'}
+      title={purchase.store || 'Purchase'}
       detail={detail}
-      onPress={() => onOpen(batch.id)}
+      onPress={() => onOpen(purchase.id)}
     >
       <View className="max-w-full items-end">
         <Text size="heading" weight="bold">
-          {formatMoney(batch.amountPaid, currency)}
+          {formatMoney(purchase.amountPaid, currency)}
         </Text>
         {receipts > 0 && (
           <View

@@ -1,19 +1,19 @@
 import { View } from 'react-native';
-import { formatMoney, formatQuantity } from '@/planning/format';
-import type { MaterialPlan } from '@/planning/materialPlan';
-import { describePacks } from '@/planning/phrases';
+import type { MaterialFigures } from '@/planning/materialFigures';
+import { formatMoney, formatQuantity } from '@/planning/wording/format';
+import { describePacks } from '@/planning/wording/phrases';
 import { FoldingRows } from '../ui/FoldingRows';
 import { Lead, Spread } from '../ui/Spread';
 import { Caption, Text } from '../ui/Text';
 
-function describeRest({ material: { unit }, choice, shortage }: MaterialPlan): string {
+function describeRest({ material: { unit }, choice, shortage }: MaterialFigures): string {
   if (!choice) return formatQuantity(shortage, unit);
   const { quote, remaining } = choice;
   return `${describePacks(remaining.packs, quote.packSize, unit)} · ${quote.label}`;
 }
 
 interface ShoppingListProps {
-  items: readonly MaterialPlan[];
+  items: readonly MaterialFigures[];
   currency: string;
 }
 

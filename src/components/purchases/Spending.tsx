@@ -1,14 +1,14 @@
+import { View } from 'react-native';
 import { max, share, type Decimal } from '@/planning/decimal';
-import { formatMoney } from '@/planning/format';
-import { describeForecast, describeVariance } from '@/planning/findings';
 import type { ProjectPlan } from '@/planning/projectPlan';
+import { describeForecast, describeVariance } from '@/planning/wording/findings';
+import { formatMoney } from '@/planning/wording/format';
 import { FindingLine } from '../projects/FindingLine';
 import { Card } from '../ui/Card';
+import { Figure } from '../ui/Figure';
 import { Meter } from '../ui/Meter';
 import { Spread } from '../ui/Spread';
-import { Figure } from '../ui/Figure';
 import { Caption } from '../ui/Text';
-import { View } from 'react-native';
 
 /** What was paid, against the plan and the forecast. */
 export function Spending({ plan }: { plan: ProjectPlan }) {

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { lineFor } from '@/planning/basket';
-import { formatExact } from '@/planning/format';
-import type { LineValues } from '@/planning/forms';
-import type { MaterialPlan } from '@/planning/materialPlan';
-import { describeGap } from '@/planning/phrases';
+import type { LineValues } from '@/planning/input/forms';
+import { lineFor } from '@/planning/input/purchaseLines';
+import type { MaterialFigures } from '@/planning/materialFigures';
+import { formatExact } from '@/planning/wording/format';
+import { describeGap } from '@/planning/wording/phrases';
 import { Chip } from '../ui/Chip';
 import { Section } from '../ui/Section';
 import { showMenu } from '../ui/sheet/menu';
@@ -14,8 +14,8 @@ import { choosePack } from './choosePack';
 const MOST_CHIPS = 20;
 
 interface StillToBuyChipsProps {
-  /** Every material of the project, with the basket counted in. */
-  materials: readonly MaterialPlan[];
+  /** Every material of the project, with the typedLines counted in. */
+  materials: readonly MaterialFigures[];
   currency: string;
   onAdd: (lines: LineValues[]) => void;
 }
@@ -24,23 +24,25 @@ interface StillToBuyChipsProps {
 export function StillToBuyChips({ materials, currency, onAdd }: StillToBuyChipsProps) {
   const missing = materials.filter(({ isCovered }) => !isCovered);
 
-  function handleAdd(plan: MaterialPlan) {
-    const { material, choice } = plan;
-    if (choice || material.quotes.length === 0) onAdd([lineFor(plan, choice?.quote ?? null)]);
-    else choosePack(material, currency, (quote) => onAdd([lineFor(plan, quote)]));
+  function handleAdd(figures: MaterialFigures) {
+    const { material, choice } = figures;
+    if (choice || material.quotes.length === 0) onAdd([lineFor(figures, choice?.quote ?? null)]);
+    else choosePack(material, currency, (quote) => onAdd([lineFor(figures, quote)]));
   }
 
   const handleAddEverything = () =>
-    onAdd(missing.flatMap((plan) => (plan.choice ? lineFor(plan, plan.choice.quote) : [])));
+    onAdd(
+      missing.flatMap((figures) => (figures.choice ? lineFor(figures, figures.choice.quote) : [])),
+    );
 
   const handleAddLine = () =>
     showMenu(
       'Which material?',
-      materials.map((plan) => ({
-        label: plan.material.name,
-        detail: describeGap(plan),
-        icon: plan.isCovered ? 'checkmark-circle-outline' : 'add-circle-outline',
-        onPress: () => handleAdd(plan),
+      materials.map((figures) => ({
+        label: figures.material.name,
+        detail: describeGap(figures),
+        icon: figures.isCovered ? 'checkmark-circle-outline' : 'add-circle-outline',
+        onPress: () => handleAdd(figures),
       })),
     );
 
@@ -58,17 +60,17 @@ export function StillToBuyChips({ materials, currency, onAdd }: StillToBuyChipsP
       }
     >
       <View className="flex-row flex-wrap gap-2">
-        {missing.slice(0, MOST_CHIPS).map((plan) => {
+        {missing.slice(0, MOST_CHIPS).map((figures) => {
           const label =
-            plan.material.name +
-            (plan.choice ? ` × ${formatExact(plan.choice.remaining.packs)}` : '');
+            figures.material.name +
+            (figures.choice ? ` × ${formatExact(figures.choice.remaining.packs)}` : '');
           return (
             <Chip
-              key={plan.material.id}
+              key={figures.material.id}
               icon="add"
               label={label}
               spokenLabel={`Add ${label}`}
-              onPress={() => handleAdd(plan)}
+              onPress={() => handleAdd(figures)}
             />
           );
         })}

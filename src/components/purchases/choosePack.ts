@@ -1,5 +1,5 @@
-import { describePack } from '@/planning/phrases';
 import type { MaterialEntry, Quote } from '@/planning/records';
+import { describePack } from '@/planning/wording/phrases';
 import { showMenu, type MenuItem } from '../ui/sheet/menu';
 
 /** Asks which pack of a material was bought. Null stands for one that no quote offers. */

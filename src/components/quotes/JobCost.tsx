@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import type { Decimal } from '@/planning/decimal';
-import { formatMoney } from '@/planning/format';
 import type { Cover } from '@/planning/packs';
+import { formatMoney } from '@/planning/wording/format';
 import { Lead, Spread } from '../ui/Spread';
 import { Text } from '../ui/Text';
 import { PackBar } from './PackBar';

@@ -1,8 +1,14 @@
 import { Pressable, View } from 'react-native';
 import type { Comparison, Option } from '@/planning/comparison';
-import { formatExact, formatMoney, formatQuantity, plural } from '@/planning/format';
-import { describePack } from '@/planning/phrases';
-import { formatPer, formatUnitPrice } from '@/planning/unitPrice';
+import {
+  formatExact,
+  formatMoney,
+  formatPer,
+  formatQuantity,
+  formatUnitPrice,
+  plural,
+} from '@/planning/wording/format';
+import { describePack } from '@/planning/wording/phrases';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';

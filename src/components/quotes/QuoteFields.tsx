@@ -1,6 +1,6 @@
-import { currencySymbol, formatQuantity } from '@/planning/format';
 import { moneyIn, quantityIn } from '@/planning/numberRules';
 import { neededFor } from '@/planning/packs';
+import { currencySymbol, formatQuantity } from '@/planning/wording/format';
 import { NumberField } from '../numbers/NumberField';
 import { ChipRow } from '../ui/Chip';
 import { FieldPair } from '../ui/form/FieldPair';

@@ -1,12 +1,17 @@
 import { useWatch } from 'react-hook-form';
 import { compare } from '@/planning/comparison';
-import { formatCount, formatMoney, formatQuantity } from '@/planning/format';
-import type { QuoteValues } from '@/planning/forms';
+import type { QuoteValues } from '@/planning/input/forms';
+import { readNumber } from '@/planning/input/readNumber';
 import { moneyIn, quantityIn } from '@/planning/numberRules';
-import { moreOrLess, quoteName } from '@/planning/phrases';
-import { readNumber } from '@/planning/readNumber';
 import type { MaterialEntry, Quote } from '@/planning/records';
-import { formatPer, formatUnitPrice } from '@/planning/unitPrice';
+import {
+  formatCount,
+  formatMoney,
+  formatPer,
+  formatQuantity,
+  formatUnitPrice,
+} from '@/planning/wording/format';
+import { moreOrLess, quoteName } from '@/planning/wording/phrases';
 import { Card } from '../ui/Card';
 import type { Form } from '../ui/form/useField';
 import { Caption, Span, Text } from '../ui/Text';

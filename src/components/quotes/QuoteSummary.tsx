@@ -1,7 +1,7 @@
 import type { Option } from '@/planning/comparison';
-import { formatQuantity } from '@/planning/format';
-import type { MaterialPlan } from '@/planning/materialPlan';
-import { describePack } from '@/planning/phrases';
+import type { MaterialFigures } from '@/planning/materialFigures';
+import { formatQuantity } from '@/planning/wording/format';
+import { describePack } from '@/planning/wording/phrases';
 import { Card } from '../ui/Card';
 import { Spread } from '../ui/Spread';
 import { Caption, Text } from '../ui/Text';
@@ -9,11 +9,15 @@ import { JobCost } from './JobCost';
 
 interface QuoteSummaryProps {
   option: Option;
-  plan: MaterialPlan;
+  figures: MaterialFigures;
   currency: string;
 }
 
-export function QuoteSummary({ option, plan: { material, needed }, currency }: QuoteSummaryProps) {
+export function QuoteSummary({
+  option,
+  figures: { material, needed },
+  currency,
+}: QuoteSummaryProps) {
   const { name, unit } = material;
   return (
     <Card className="gap-1.5">

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Step } from '@/planning/calculation';
+import type { Step } from '@/planning/wording/calculationSteps';
 import { RowsCard } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Caption, Span, Text } from '../ui/Text';

@@ -3,16 +3,16 @@ import { View } from 'react-native';
 import { Text } from './Text';
 
 interface EmptyStateProps extends PropsWithChildren {
-  picture: ReactNode;
+  illustration: ReactNode;
   title: string;
   /** What to do next. */
   text: string;
 }
 
-export function EmptyState({ picture, title, text, children }: EmptyStateProps) {
+export function EmptyState({ illustration, title, text, children }: EmptyStateProps) {
   return (
     <View className="items-center gap-3 px-4 py-8">
-      {picture}
+      {illustration}
       <Text role="heading" size="figure" weight="bold" className="mt-2 text-center">
         {title}
       </Text>

@@ -31,7 +31,7 @@ export function RoundIcon({ name, tone = 'accent' }: RoundIconProps) {
   );
 }
 
-/** The picture of an empty or failed screen. */
+/** The illustration of an empty or failed screen. */
 export function Emblem({ name, tone = 'accent' }: RoundIconProps) {
   return (
     <View className={`h-20 w-20 items-center justify-center rounded-full ${TONES[tone].tint}`}>

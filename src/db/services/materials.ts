@@ -5,9 +5,9 @@ import { Refusal } from '@/planning/Refusal';
 import { checked, materialFields } from '@/planning/schemas';
 import { columns } from '../columns';
 import type { Reader, Transaction } from '../database';
-import { images, lines, materials, quotes } from '../schema';
+import { photos, lines, materials, quotes } from '../schema';
 import { beginChange, found } from './guards';
-import { replaceImages } from './images';
+import { replacePhotos } from './photos';
 
 /** A project's materials, or just the one with this id. */
 export const materialsOf = (projectId: string, id?: string) =>
@@ -32,11 +32,11 @@ export async function readMaterials(
       .where(scope)
       .orderBy(quotes.seq),
     db
-      .select(columns.images)
-      .from(images)
-      .innerJoin(materials, eq(materials.id, images.materialId))
+      .select(columns.photos)
+      .from(photos)
+      .innerJoin(materials, eq(materials.id, photos.materialId))
       .where(scope)
-      .orderBy(images.seq),
+      .orderBy(photos.seq),
   ]);
   const quotesOf = groupBy(quoteRows, (quote) => quote.materialId);
   const photosOf = groupBy(imageRows, (image) => image.ownerId);
@@ -71,7 +71,7 @@ export async function saveMaterial(
       'material',
     );
   }
-  await replaceImages(tx, { ownerType: 'material', ownerId: id }, input.photos);
+  await replacePhotos(tx, { ownerType: 'material', ownerId: id }, input.photos);
   return id;
 }
 
@@ -83,7 +83,7 @@ export async function changeMaterialPhotos(
 ): Promise<void> {
   await beginChange(tx, projectId);
   const { photos } = found(await readMaterials(tx, projectId, id), 'material');
-  await replaceImages(tx, { ownerType: 'material', ownerId: id }, change(photos));
+  await replacePhotos(tx, { ownerType: 'material', ownerId: id }, change(photos));
 }
 
 export async function deleteMaterial(

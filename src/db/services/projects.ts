@@ -7,9 +7,9 @@ import { checked, projectFields } from '@/planning/schemas';
 import { columns } from '../columns';
 import type { Reader, Transaction } from '../database';
 import { projects } from '../schema';
-import { hasBatches, readBatches } from './batches';
 import { beginChange, found } from './guards';
 import { readMaterials } from './materials';
+import { hasPurchases, readBatches } from './purchases';
 import { insertRecords } from './records';
 
 /** In order of entry. */
@@ -26,11 +26,11 @@ export async function readProject({ db }: Reader, id: string): Promise<Project> 
 
 export async function readProjectEntry(reader: Reader, id: string): Promise<ProjectEntry> {
   const project = await readProject(reader, id);
-  const [materials, batches] = await Promise.all([
+  const [materials, purchases] = await Promise.all([
     readMaterials(reader, id),
     readBatches(reader, id),
   ]);
-  return { project, materials, batches };
+  return { project, materials, purchases };
 }
 
 export async function createProject(tx: Transaction, input: ProjectInput): Promise<string> {
@@ -52,19 +52,19 @@ export async function updateProject(
 ): Promise<void> {
   const fields = checked(projectFields, input);
   const { currencyCode } = await beginChange(tx, id);
-  if (fields.currencyCode !== currencyCode && (await hasBatches(tx, id))) {
+  if (fields.currencyCode !== currencyCode && (await hasPurchases(tx, id))) {
     throw new Refusal('The currency cannot change once a purchase is recorded.');
   }
   await tx.db.update(projects).set(fields).where(eq(projects.id, id));
 }
 
-export async function moveProject(
+export async function changeProjectStatus(
   tx: Transaction,
   id: string,
   transition: Transition,
 ): Promise<void> {
   const project = await readProject(tx, id);
-  const status = statusAfter(transition, await hasBatches(tx, id));
+  const status = statusAfter(transition, await hasPurchases(tx, id));
   if (status === project.status) return;
   if (!allows(project.status, transition)) {
     throw new Refusal(`You cannot ${transition} a project that is ${project.status}.`);

@@ -3,7 +3,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Counts, Records } from '@/planning/records';
 import { columns } from '../columns';
 import type { Reader, Transaction } from '../database';
-import { batches, images, lines, materials, projects, quotes } from '../schema';
+import { purchases, photos, lines, materials, projects, quotes } from '../schema';
 
 const ROWS_PER_STATEMENT = 500;
 
@@ -23,9 +23,9 @@ export async function insertRecords(tx: Transaction, records: Records): Promise<
   await insertRows(tx, projects, records.projects);
   await insertRows(tx, materials, records.materials);
   await insertRows(tx, quotes, records.quotes);
-  await insertRows(tx, batches, records.batches);
+  await insertRows(tx, purchases, records.batches);
   await insertRows(tx, lines, records.lines);
-  await insertRows(tx, images, records.images);
+  await insertRows(tx, photos, records.images);
 }
 
 export async function readRecords({ db }: Reader): Promise<Records> {
@@ -33,9 +33,9 @@ export async function readRecords({ db }: Reader): Promise<Records> {
     projects: await db.select(columns.projects).from(projects).orderBy(projects.seq),
     materials: await db.select(columns.materials).from(materials).orderBy(materials.seq),
     quotes: await db.select(columns.quotes).from(quotes).orderBy(quotes.seq),
-    batches: await db.select(columns.batches).from(batches).orderBy(batches.seq),
+    batches: await db.select(columns.purchases).from(purchases).orderBy(purchases.seq),
     lines: await db.select(columns.lines).from(lines).orderBy(lines.seq),
-    images: await db.select(columns.images).from(images).orderBy(images.seq),
+    images: await db.select(columns.photos).from(photos).orderBy(photos.seq),
   };
 }
 
@@ -52,7 +52,7 @@ export async function countRecords({ db }: Reader): Promise<Counts> {
   return {
     projects: await rowsIn(projects),
     materials: await rowsIn(materials),
-    batches: await rowsIn(batches),
-    images: await rowsIn(images),
+    batches: await rowsIn(purchases),
+    images: await rowsIn(photos),
   };
 }

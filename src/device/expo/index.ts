@@ -19,7 +19,7 @@ export const expoDevice: Device = {
   pages: expoPages,
   regionCurrency: () => getLocales()[0].currencyCode,
   // A phone that cannot vibrate has still made the selection.
-  tick: () => void selectionAsync().catch(() => undefined),
+  playHaptic: () => void selectionAsync().catch(() => undefined),
   onBackKey(handler) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handler();

@@ -48,7 +48,7 @@ export const createExpoPhotoSource = (discard: (uri: string) => void): PhotoSour
   // Encoding afresh turns HEIC into JPEG, applies the orientation and drops the location.
   async prepare(pick, longestSide) {
     const context = ImageManipulator.manipulate(pick);
-    // The picker's own width and height may ignore the orientation, so the picture is measured here.
+    // The picker's own width and height may ignore the orientation, so the photo is measured here.
     const upright = await context.renderAsync().catch(() => null);
     let shrunk: ImageRef | undefined;
     try {

@@ -1,0 +1,113 @@
+import { and, eq, ne, or } from 'drizzle-orm';
+import { groupBy } from '@/planning/lists';
+import type { LineInput, PurchaseEntry, PurchaseInput } from '@/planning/records';
+import { Refusal } from '@/planning/Refusal';
+import { checked, lineFields, purchaseFields } from '@/planning/schemas';
+import { columns } from '../columns';
+import type { Reader, Transaction } from '../database';
+import { purchases, photos, lines, materials, projects, quotes } from '../schema';
+import { beginChange, found } from './guards';
+import { replacePhotos } from './photos';
+import { insertRows } from './records';
+
+/** A project's purchases, or just the one with this id. */
+const purchasesIn = (projectId: string, id?: string) =>
+  and(eq(purchases.projectId, projectId), id === undefined ? undefined : eq(purchases.id, id));
+
+export async function readBatches(
+  { db }: Reader,
+  projectId: string,
+  id?: string,
+): Promise<PurchaseEntry[]> {
+  const scope = purchasesIn(projectId, id);
+  const [rows, lineRows, imageRows] = await Promise.all([
+    db.select(columns.purchases).from(purchases).where(scope).orderBy(purchases.seq),
+    db
+      .select(columns.lines)
+      .from(lines)
+      .innerJoin(purchases, eq(purchases.id, lines.batchId))
+      .where(scope)
+      .orderBy(lines.seq),
+    db
+      .select(columns.photos)
+      .from(photos)
+      .innerJoin(purchases, eq(purchases.id, photos.batchId))
+      .where(scope)
+      .orderBy(photos.seq),
+  ]);
+  const linesOf = groupBy(lineRows, (line) => line.batchId);
+  const photosOf = groupBy(imageRows, (image) => image.ownerId);
+  return rows.map((row) => ({
+    ...row,
+    lines: linesOf.get(row.id) ?? [],
+    photos: photosOf.get(row.id) ?? [],
+  }));
+}
+
+export async function hasPurchases({ db }: Reader, projectId: string): Promise<boolean> {
+  const rows = await db
+    .select({ id: purchases.id })
+    .from(purchases)
+    .where(purchasesIn(projectId))
+    .limit(1);
+  return rows.length > 0;
+}
+
+async function replaceLines(
+  tx: Transaction,
+  projectId: string,
+  batchId: string,
+  inputs: LineInput[],
+): Promise<void> {
+  const rows = inputs.map((input) => ({ ...checked(lineFields, input), id: tx.newId(), batchId }));
+  await tx.db.delete(lines).where(eq(lines.batchId, batchId));
+  await insertRows(tx, lines, rows);
+
+  // Foreign keys prove that the material and the quote exist, but not whose they are.
+  const [stray] = await tx.db
+    .select({ id: lines.id })
+    .from(lines)
+    .innerJoin(materials, eq(materials.id, lines.materialId))
+    .leftJoin(quotes, eq(quotes.id, lines.quoteId))
+    .where(
+      and(
+        eq(lines.batchId, batchId),
+        or(ne(materials.projectId, projectId), ne(quotes.materialId, lines.materialId)),
+      ),
+    );
+  if (stray) throw new Refusal('A line uses a material or a quote that does not belong here.');
+}
+
+/** Updates the purchase with this id, or adds one. Returns its id. */
+export async function savePurchase(
+  tx: Transaction,
+  projectId: string,
+  input: PurchaseInput,
+  id?: string,
+): Promise<string> {
+  const fields = checked(purchaseFields, input);
+  const { status } = await beginChange(tx, projectId);
+  if (status === 'planning') {
+    await tx.db.update(projects).set({ status: 'purchasing' }).where(eq(projects.id, projectId));
+  }
+  const saved =
+    id === undefined
+      ? await tx.db
+          .insert(purchases)
+          .values({ ...fields, id: tx.newId(), projectId })
+          .returning()
+      : await tx.db.update(purchases).set(fields).where(purchasesIn(projectId, id)).returning();
+  const purchase = found(saved, 'purchase');
+  await replaceLines(tx, projectId, purchase.id, input.lines);
+  await replacePhotos(tx, { ownerType: 'batch', ownerId: purchase.id }, input.photos);
+  return purchase.id;
+}
+
+export async function deletePurchase(
+  tx: Transaction,
+  projectId: string,
+  id: string,
+): Promise<void> {
+  await beginChange(tx, projectId);
+  await tx.db.delete(purchases).where(purchasesIn(projectId, id));
+}

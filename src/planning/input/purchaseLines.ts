@@ -1,0 +1,91 @@
+import { decimal, sum, type Decimal } from '../decimal';
+import { groupBy } from '../lists';
+import { figuresOf, type MaterialFigures } from '../materialFigures';
+import { moneyIn, PACKS, QUANTITY } from '../numberRules';
+import { packsFor } from '../packs';
+import { quantityOf } from '../progress';
+import type { Line, Quote } from '../records';
+import { formatMoney } from '../wording/format';
+import { moreOrLess } from '../wording/phrases';
+import type { LineValues } from './forms';
+import { fieldText, readNumber } from './readNumber';
+
+export type FiguresById = ReadonlyMap<string, MaterialFigures>;
+
+const packsOf = (line: LineValues) => ({
+  packsBought: readNumber(line.packsBought, PACKS).value ?? 0,
+  packSize: readNumber(line.packSize, QUANTITY).value ?? 0,
+});
+
+/**
+ * Each material as it would stand if the typed lines were saved.
+ *
+ * @param replaced The saved lines of the purchase that is being edited.
+ */
+export function figuresWithLines(
+  typedLines: readonly LineValues[],
+  materials: readonly MaterialFigures[],
+  replaced: readonly Line[],
+): FiguresById {
+  const added = groupBy(typedLines, (line) => line.materialId);
+  const removed = groupBy(replaced, (line) => line.materialId);
+  return new Map(
+    materials.map((plan) => {
+      const { id } = plan.material;
+      if (!added.has(id) && !removed.has(id)) return [id, plan];
+      const purchased = plan.purchased
+        .minus(quantityOf(removed.get(id) ?? []))
+        .plus(quantityOf(added.get(id)?.map(packsOf) ?? []));
+      return [id, figuresOf(plan.material, purchased)];
+    }),
+  );
+}
+
+/** A line for what is still short, in this quote's packs. Without a quote, the size is to be typed. */
+export function lineFor({ material, shortage }: MaterialFigures, quote: Quote | null): LineValues {
+  const packs = quote ? packsFor(shortage, quote.packSize) : 1;
+  return {
+    materialId: material.id,
+    quoteId: quote?.id ?? null,
+    packsBought: fieldText(Math.min(PACKS.max, Math.max(1, packs))),
+    packSize: fieldText(quote?.packSize),
+    linePrice: '',
+  };
+}
+
+/** The lines at quoted prices. Null unless each line is a pack that its quote still offers. */
+export function quotedEstimate(
+  typedLines: readonly LineValues[],
+  figuresById: FiguresById,
+): Decimal | null {
+  const costs = typedLines.flatMap((line) => {
+    const { packsBought, packSize } = packsOf(line);
+    const quote = figuresById
+      .get(line.materialId)
+      ?.material.quotes.find(({ id }) => id === line.quoteId);
+    return quote?.packSize === packSize && packsBought > 0
+      ? decimal(quote.packPrice).times(packsBought)
+      : [];
+  });
+  return costs.length > 0 && costs.length === typedLines.length ? sum(costs) : null;
+}
+
+/** The line prices set against the amount paid. Null when no line has one. */
+export function describeLinePrices(
+  typedLines: readonly LineValues[],
+  paid: number | undefined,
+  currency: string,
+): string | null {
+  const prices = typedLines.flatMap(
+    (line) => readNumber(line.linePrice, moneyIn(currency)).value ?? [],
+  );
+  if (prices.length === 0) return null;
+  const total = sum(prices);
+  const subject =
+    prices.length === typedLines.length
+      ? 'Line prices'
+      : `Prices on ${prices.length} of ${typedLines.length} lines`;
+  const sentence = `${subject} come to ${formatMoney(total, currency)}`;
+  if (paid === undefined) return sentence;
+  return `${sentence}, ${total.eq(paid) ? 'the same as' : `${moreOrLess(total.minus(paid), currency)} than`} you paid`;
+}

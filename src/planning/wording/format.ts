@@ -1,0 +1,59 @@
+import { decimal, type Decimal, type Numeric } from '../decimal';
+import type { UnitPrice } from '../unitPrice';
+
+/** Keeps a number and its unit on one line. */
+const NO_BREAK = '\u00a0';
+
+const grouped = (digits: string) =>
+  digits.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ',')).replace('-', '−');
+
+/** Every digit: 1,234.56789. */
+export const formatExact = (value: Numeric): string => grouped(decimal(value).toFixed());
+
+/** Two decimals and no currency: 1,234.50. */
+export const formatAmount = (value: Numeric): string => grouped(decimal(value).round(2).toFixed(2));
+
+export const withUnit = (number: string, unit: string): string =>
+  `${number}${NO_BREAK}${unit.replace(/ /g, NO_BREAK)}`;
+
+/** Up to four decimals. What is not zero never shows as zero. */
+export function formatQuantity(value: Numeric, unit: string): string {
+  const rounded = decimal(value).round(4);
+  return withUnit(
+    rounded.eq(0) && !rounded.eq(value) ? 'under 0.0001' : formatExact(rounded),
+    unit,
+  );
+}
+
+export const plural = (count: number, noun: string): string => (count === 1 ? noun : `${noun}s`);
+
+/** 1 pack, 1,200 packs. */
+export const formatCount = (count: number, noun: string): string =>
+  withUnit(formatExact(count), plural(count, noun));
+
+const symbols = new Map<string, string>();
+
+/** €, $, CA$, or the code itself where English has no sign for the currency. */
+export function currencySymbol(currency: string): string {
+  const symbol =
+    symbols.get(currency) ??
+    new Intl.NumberFormat('en-US', { style: 'currency', currency })
+      .format(0)
+      .replace(/[\d.\s]/g, '');
+  symbols.set(currency, symbol);
+  return symbol;
+}
+
+/** The size of an amount. Its direction is said in words: over, under, left. */
+export function formatMoney(value: Numeric, currency: string): string {
+  const symbol = currencySymbol(currency);
+  return symbol + (/[A-Z]$/i.test(symbol) ? NO_BREAK : '') + formatAmount(decimal(value).abs());
+}
+
+/** Only a free pack shows as zero. */
+export const formatUnitPrice = (price: UnitPrice, format: (amount: Decimal) => string): string =>
+  price.isUnderACent ? `under ${format(decimal(0.01))}` : format(price.amount);
+
+/** per kg, per 100 pcs. */
+export const formatPer = ({ basis }: UnitPrice, unit: string): string =>
+  `per ${basis === 1 ? unit : withUnit(formatExact(basis), unit)}`;

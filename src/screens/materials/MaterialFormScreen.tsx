@@ -1,0 +1,87 @@
+import { View } from 'react-native';
+import { MaterialFields } from '@/components/materials/MaterialFields';
+import { MaterialPurchases } from '@/components/purchases/MaterialPurchases';
+import { Button } from '@/components/ui/Button';
+import { inform } from '@/components/ui/sheet/dialogs';
+import { dismissSheet } from '@/components/ui/sheet/sheetStore';
+import type { ScreenProps } from '@/navigation/routes';
+import { materialForm, materialValues, type MaterialValues } from '@/planning/input/forms';
+import { findFigures } from '@/planning/projectPlan';
+import type { MaterialEntry } from '@/planning/records';
+import { purchasesOf } from '@/planning/shopping';
+import { formatCount } from '@/planning/wording/format';
+import { alsoDeletes } from '@/planning/wording/phrases';
+import { usePlan, useRuntime } from '@/store/hooks';
+import { EditorScreen } from '../editor/EditorScreen';
+import { useEditor } from '../editor/useEditor';
+import { attemptDelete } from '../failures/attempt';
+import { FormPhotoTray } from '../photos/FormPhotoTray';
+
+export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialForm'>) {
+  const { projectId, materialId, resumed } = route.params;
+  const { actions } = useRuntime();
+  const plan = usePlan(projectId);
+  const saved = findFigures(plan, materialId)?.material;
+  const purchases = saved ? purchasesOf(plan, saved.id) : [];
+
+  const editor = useEditor({
+    noun: 'Material',
+    initial: materialValues(saved),
+    resumed: resumed?.values,
+    schemaFor: ({ unit }: MaterialValues) => materialForm(unit),
+    save: (input) => actions.saveMaterial(projectId, input, materialId),
+    onSaved: materialId
+      ? undefined
+      : (id) => navigation.replace('Material', { projectId, materialId: id }),
+  });
+
+  function handleOpenPurchase(purchaseId: string) {
+    dismissSheet();
+    navigation.navigate('Purchase', { projectId, purchaseId });
+  }
+
+  const explainBlockedDelete = (material: MaterialEntry) =>
+    inform({
+      title: `${material.name} is in ${formatCount(purchases.length, 'purchase')}`,
+      text: 'Remove its lines there first. Then it can be deleted.',
+      icon: 'warning-outline',
+      tone: 'warning',
+      children: (
+        <View>
+          <MaterialPurchases
+            material={material}
+            purchases={purchases}
+            onOpen={handleOpenPurchase}
+          />
+        </View>
+      ),
+    });
+
+  const remove = (material: MaterialEntry) =>
+    attemptDelete({
+      noun: 'Material',
+      name: material.name,
+      effect: alsoDeletes({ quote: material.quotes.length, photo: material.photos.length }),
+      remove: () => actions.deleteMaterial(material),
+      onDeleted: () => editor.leave(() => navigation.popTo('Project', { projectId })),
+    });
+
+  return (
+    <EditorScreen title={materialId ? 'Edit material' : 'New material'} editor={editor}>
+      <MaterialFields
+        form={editor.form}
+        unitInUse={saved?.quotes.length || purchases.length ? saved?.unit : undefined}
+      />
+      <FormPhotoTray form={editor.form} noun="photo" />
+      {saved && (
+        <Button
+          label="Delete material"
+          icon="trash-outline"
+          variant="danger"
+          onPress={() => (purchases.length > 0 ? explainBlockedDelete(saved) : remove(saved))}
+          className="mt-3"
+        />
+      )}
+    </EditorScreen>
+  );
+}

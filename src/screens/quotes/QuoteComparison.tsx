@@ -1,0 +1,87 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { PacksIllustration } from '@/components/brand/PacksIllustration';
+import { QuoteCard } from '@/components/quotes/QuoteCard';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { Caption } from '@/components/ui/Text';
+import { useStack } from '@/navigation/routes';
+import { compare } from '@/planning/comparison';
+import { isActive } from '@/planning/lifecycle';
+import { betterSwitch, type MaterialFigures } from '@/planning/materialFigures';
+import type { Project } from '@/planning/records';
+import { describeSwitch } from '@/planning/wording/phrases';
+import { verdictOn } from '@/planning/wording/verdict';
+import { useQuoteCommands } from './useQuoteCommands';
+
+interface QuoteComparisonProps {
+  project: Project;
+  figures: MaterialFigures;
+}
+
+/** The verdict on a material's quotes, and their ranked cards. */
+export function QuoteComparison({ project, figures }: QuoteComparisonProps) {
+  const { material } = figures;
+  const currency = project.currencyCode;
+  const navigation = useStack();
+  const { selectedQuoteId, select, showQuoteMenu } = useQuoteCommands(material, currency);
+  const canEdit = isActive(project);
+  const { requiredQty, wastePct, quotes } = material;
+  const comparison = useMemo(
+    () => compare({ requiredQty, wastePct }, quotes),
+    [requiredQty, wastePct, quotes],
+  );
+  const verdict = verdictOn(material, comparison.options, currency);
+  const better = canEdit && betterSwitch(figures);
+
+  if (!verdict) {
+    return (
+      <EmptyState
+        illustration={<PacksIllustration />}
+        title="No quotes yet"
+        text={`${canEdit ? 'Add' : 'Reopen the project to add'} the size and price of each pack on sale, and see which is cheapest for this job.`}
+      />
+    );
+  }
+  return (
+    <>
+      <Notice tone="accent" icon="bulb-outline" title={verdict.headline} text={verdict.detail} />
+      <View role="radiogroup" aria-label="Quotes" className="gap-2.5">
+        {comparison.options.map((option) => (
+          <QuoteCard
+            key={option.quote.id}
+            option={option}
+            comparison={comparison}
+            unit={material.unit}
+            currency={currency}
+            isSelected={option.quote.id === selectedQuoteId}
+            isReadOnly={!canEdit}
+            onSelect={() => select(option.quote.id)}
+            onMenu={() => showQuoteMenu(option.quote)}
+            onShowCalculation={() =>
+              navigation.navigate('Calculation', {
+                projectId: project.id,
+                materialId: material.id,
+                quoteId: option.quote.id,
+              })
+            }
+          />
+        ))}
+      </View>
+      {/* These stand under the cards, so that a selection moves no card from under the finger. */}
+      {canEdit && !figures.choice && (
+        <Caption className="text-center">Not planned yet. Tap a quote to select it.</Caption>
+      )}
+      {better && (
+        <Notice
+          tone="info"
+          icon="swap-horizontal"
+          text={`${describeSwitch(better, figures, currency)}.`}
+        >
+          <Button label="Switch" isCompact onPress={() => select(better.quote.id)} />
+        </Notice>
+      )}
+    </>
+  );
+}
