@@ -2,15 +2,18 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection } from '@/device/sqlite';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
+import { prepareQueries, type Queries } from './queries';
+import { relationalSchema } from './relations';
 import { inTransaction } from './transaction';
 
 /** What a service needs to read. */
 export interface Reader {
   db: Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct'>;
+  queries: Queries;
 }
 
 /** What a service needs to write. Only `Database.write` hands one out. */
-export interface Transaction {
+export interface Transaction extends Reader {
   db: Reader['db'] & Pick<SqliteRemoteDatabase, 'insert' | 'update' | 'delete' | 'run'>;
   newId(): string;
   /** When the transaction began, as an ISO instant. */
@@ -19,6 +22,7 @@ export interface Transaction {
 
 /** All work takes its turn on one connection, so a read never sees half a write. */
 export interface Database {
+  newId(): string;
   read<T>(work: (reader: Reader) => Promise<T>): Promise<T>;
   /** Runs the work as one transaction. If it rejects, nothing was written. */
   write<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
@@ -36,9 +40,11 @@ export async function openDatabase(
     throw error;
   }
 
-  const db = drizzle(async (statement, params) => ({
-    rows: await connection.query(statement, params),
-  }));
+  const db = drizzle(
+    async (statement, params) => ({ rows: await connection.query(statement, params) }),
+    { schema: relationalSchema },
+  );
+  const queries = prepareQueries(db);
 
   let last: Promise<unknown> = Promise.resolve();
   function enqueue<T>(work: () => Promise<T>): Promise<T> {
@@ -48,10 +54,13 @@ export async function openDatabase(
   }
 
   return {
-    read: (work) => enqueue(() => work({ db })),
+    newId,
+    read: (work) => enqueue(() => work({ db, queries })),
     write: (work) =>
       enqueue(() =>
-        inTransaction(connection, () => work({ db, newId, now: new Date().toISOString() })),
+        inTransaction(connection, () =>
+          work({ db, queries, newId, now: new Date().toISOString() }),
+        ),
       ),
   };
 }

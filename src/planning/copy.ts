@@ -1,24 +1,22 @@
 import { nameOfCopy } from './lifecycle';
-import type { MaterialEntry, Project, Records } from './records';
+import type { Project, ProjectEntry, Records } from './records';
 
-type OneProject = Records & { projects: [Project] };
-
-/** A project's plan under new ids: materials, quotes and material photos, but no purchases. */
+/** A project under new ids: materials, quotes and material photos, but no purchases. */
 export function copyOf(
-  original: Project,
-  materials: readonly MaterialEntry[],
+  { project: original, materials }: ProjectEntry,
+  copyId: string,
   { newId, now }: { newId: () => string; now: string },
-): OneProject {
+): Records {
   const project: Project = {
     ...original,
-    id: newId(),
+    id: copyId,
     name: nameOfCopy(original.name),
     status: 'planning',
     createdAt: now,
     updatedAt: now,
     copiedFromId: original.id,
   };
-  const copy: OneProject = {
+  const copy: Records = {
     projects: [project],
     materials: [],
     quotes: [],

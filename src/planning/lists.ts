@@ -24,14 +24,3 @@ export function newestFirst<T>(items: readonly T[], dateOf: (item: T) => string)
     .reverse()
     .sort((a, b) => Number(dateOf(a) < dateOf(b)) - Number(dateOf(a) > dateOf(b)));
 }
-
-/** The list with the record of this id replaced or appended, or removed when there is none. */
-export function withRecord<T extends { id: string }>(
-  records: readonly T[],
-  id: string,
-  record: T | undefined,
-): T[] {
-  if (!record) return records.filter((other) => other.id !== id);
-  if (!records.some((other) => other.id === id)) return [...records, record];
-  return records.map((other) => (other.id === id ? record : other));
-}

@@ -20,6 +20,7 @@ export interface Totals {
   unplanned: number;
 }
 
+/** A project with every figure worked out. */
 export interface ProjectPlan {
   project: Project;
   materials: MaterialFigures[];
@@ -52,21 +53,16 @@ function totalsOf(
   };
 }
 
-/** Every figure of a project. Materials unchanged since `previous` keep their plan, so their rows do not redraw. */
-export function planProject(entry: ProjectEntry, previous?: ProjectPlan): ProjectPlan {
+export function planProject(entry: ProjectEntry): ProjectPlan {
   const { project, purchases } = entry;
-  const earlier = new Map(previous?.materials.map((plan) => [plan.material, plan]));
   const linesOf = groupBy(
     purchases.flatMap(({ lines }) => lines),
     (line) => line.materialId,
   );
 
-  const materials = entry.materials.map((material) => {
-    const plan = earlier.get(material);
-    if (plan && purchases === previous?.purchases) return plan;
-    const purchased = quantityOf(linesOf.get(material.id) ?? []);
-    return plan?.purchased.eq(purchased) ? plan : figuresOf(material, purchased);
-  });
+  const materials = entry.materials.map((material) =>
+    figuresOf(material, quantityOf(linesOf.get(material.id) ?? [])),
+  );
 
   return {
     project,

@@ -1,158 +1,86 @@
-import type { Database, Transaction } from '@/db/database';
-import { deletePurchase, readBatches, savePurchase } from '@/db/services/purchases';
+import type { Database, Reader, Transaction } from '@/db/database';
+import { changeMaterialPhotos, deleteMaterial, saveMaterial } from '@/db/services/materials';
 import {
-  changeMaterialPhotos,
-  deleteMaterial,
-  readMaterials,
-  saveMaterial,
-} from '@/db/services/materials';
-import {
+  changeProjectStatus,
   copyProject,
   createProject,
   deleteProject,
-  changeProjectStatus,
-  readProject,
   readProjectEntry,
+  readProjects,
   updateProject,
 } from '@/db/services/projects';
+import { deletePurchase, savePurchase } from '@/db/services/purchases';
 import { deleteQuote, saveQuote, selectQuote } from '@/db/services/quotes';
 import type { Transition } from '@/planning/lifecycle';
-import { withRecord } from '@/planning/lists';
 import type {
-  Purchase,
-  PurchaseInput,
   Material,
   MaterialInput,
   Photo,
   ProjectInput,
+  Purchase,
+  PurchaseInput,
   QuoteInput,
 } from '@/planning/records';
-import {
-  withEntry,
-  withoutProject,
-  withPatch,
-  type Patch,
-  type ProjectStore,
-} from './projectStore';
+import type { ProjectStore } from './projectStore';
 
 export type Actions = ReturnType<typeof createActions>;
 
-type Write<Result> = (tx: Transaction) => Promise<Result>;
-
-async function materialPatch(tx: Transaction, projectId: string, id: string): Promise<Patch> {
-  const [material] = await readMaterials(tx, projectId, id);
-  return ({ materials }) => ({ materials: withRecord(materials, id, material) });
-}
-
-/** Keeps the very same quotes, so that their comparison is not worked out or drawn again. */
-const selectionPatch =
-  (id: string, selectedQuoteId: string | null): Patch =>
-  ({ materials }) => ({
-    materials: materials.map((material) =>
-      material.id === id ? { ...material, selectedQuoteId } : material,
-    ),
-  });
-
-async function batchPatch(tx: Transaction, projectId: string, id: string): Promise<Patch> {
-  const [purchase] = await readBatches(tx, projectId, id);
-  return ({ purchases }) => ({ purchases: withRecord(purchases, id, purchase) });
-}
-
 /**
- * Everything that screens can do to stored data. Each action reads back only what it changed, and
- * inside its own transaction, so the store never differs from the database.
+ * Everything that screens can do to stored data.
  *
- * @param sweep Called after each delete that may leave a photo file unused. Forms sweep as they close.
+ * @param sweep Called after each delete that may leave a photo file unused.
  */
 export function createActions(database: Database, store: ProjectStore, sweep: () => void) {
-  async function change<Result>(
-    projectId: string,
-    write: Write<Result>,
-    readBack?: (tx: Transaction, result: Result) => Promise<Patch>,
-  ): Promise<Result> {
-    const { result, project, patch } = await database.write(async (tx) => {
-      const result = await write(tx);
-      return {
-        result,
-        project: await readProject(tx, projectId),
-        patch: await readBack?.(tx, result),
-      };
-    });
-    store.setState((state) => withPatch(state, project, patch));
+  const reload = (reader: Reader, projectId: string) =>
+    Promise.all([readProjects(reader), readProjectEntry(reader, projectId)]);
+
+  /** The one write path. It reads the project again before it commits, so the store is the database. */
+  async function change<Result>(projectId: string, write: (tx: Transaction) => Promise<Result>) {
+    const { result, fresh } = await database.write(async (tx) => ({
+      result: await write(tx),
+      fresh: await reload(tx, projectId),
+    }));
+    store.setState((state) => afterReload(state, ...fresh));
     return result;
-  }
-
-  const changeMaterial = <Result>({ projectId, id }: Material, write: Write<Result>) =>
-    change(projectId, write, (tx) => materialPatch(tx, projectId, id));
-
-  async function addProject(write: Write<string>): Promise<string> {
-    const entry = await database.write(async (tx) => readProjectEntry(tx, await write(tx)));
-    store.setState((state) => withEntry(state, entry));
-    return entry.project.id;
   }
 
   return {
     async loadProject(id: string) {
       if (store.getState().plans.has(id)) return;
       const entry = await database.read((reader) => readProjectEntry(reader, id));
-      store.setState((state) => withEntry(state, entry));
+      store.setState((state) => afterReload(state, state.projects, entry));
     },
-    async saveProject(input: ProjectInput, id?: string) {
-      if (id === undefined) return addProject((tx) => createProject(tx, input));
-      await change(id, (tx) => updateProject(tx, id, input));
+    async saveProject(input: ProjectInput, savedId?: string) {
+      const id = savedId ?? database.newId();
+      await change(id, (tx) => (savedId ? updateProject : createProject)(tx, id, input));
       return id;
     },
-    copyProject: (id: string) => addProject((tx) => copyProject(tx, id)),
+    async copyProject(id: string) {
+      const copyId = database.newId();
+      await change(copyId, (tx) => copyProject(tx, id, copyId));
+      return copyId;
+    },
     changeProjectStatus: (id: string, transition: Transition) =>
       change(id, (tx) => changeProjectStatus(tx, id, transition)),
-    async deleteProject(id: string) {
-      await database.write((tx) => deleteProject(tx, id));
-      store.setState((state) => withoutProject(state, id));
-      sweep();
-    },
+    deleteProject: (id: string) => change(id, (tx) => deleteProject(tx, id)).finally(sweep),
 
     saveMaterial: (projectId: string, input: MaterialInput, id?: string) =>
-      change(
-        projectId,
-        (tx) => saveMaterial(tx, projectId, input, id),
-        (tx, savedId) => materialPatch(tx, projectId, savedId),
-      ),
-    changePhotos: (material: Material, update: (photos: Photo[]) => Photo[]) =>
-      changeMaterial(material, (tx) =>
-        changeMaterialPhotos(tx, material.projectId, material.id, update),
-      ).finally(sweep),
-    deleteMaterial: (material: Material) =>
-      changeMaterial(material, (tx) => deleteMaterial(tx, material.projectId, material.id)).finally(
-        sweep,
-      ),
+      change(projectId, (tx) => saveMaterial(tx, projectId, input, id)),
+    changePhotos: ({ projectId, id }: Material, update: (photos: Photo[]) => Photo[]) =>
+      change(projectId, (tx) => changeMaterialPhotos(tx, projectId, id, update)).finally(sweep),
+    deleteMaterial: ({ projectId, id }: Material) =>
+      change(projectId, (tx) => deleteMaterial(tx, projectId, id)).finally(sweep),
 
     saveQuote: (material: Material, input: QuoteInput, id?: string) =>
-      changeMaterial(material, (tx) => saveQuote(tx, material, input, id)),
+      change(material.projectId, (tx) => saveQuote(tx, material, input, id)),
     selectQuote: (material: Material, id: string | null) =>
-      change(
-        material.projectId,
-        (tx) => selectQuote(tx, material, id),
-        async () => selectionPatch(material.id, id),
-      ),
+      change(material.projectId, (tx) => selectQuote(tx, material, id)),
     deleteQuote: (material: Material, id: string) =>
-      change(
-        material.projectId,
-        (tx) => deleteQuote(tx, material, id),
-        // Lines of any purchase may have used the quote.
-        (tx) => readProjectEntry(tx, material.projectId).then((entry) => () => entry),
-      ),
+      change(material.projectId, (tx) => deleteQuote(tx, material, id)),
 
     savePurchase: (projectId: string, input: PurchaseInput, id?: string) =>
-      change(
-        projectId,
-        (tx) => savePurchase(tx, projectId, input, id),
-        (tx, savedId) => batchPatch(tx, projectId, savedId),
-      ),
+      change(projectId, (tx) => savePurchase(tx, projectId, input, id)),
     deletePurchase: ({ projectId, id }: Purchase) =>
-      change(
-        projectId,
-        (tx) => deletePurchase(tx, projectId, id),
-        (tx) => batchPatch(tx, projectId, id),
-      ).finally(sweep),
+      change(projectId, (tx) => deletePurchase(tx, projectId, id)).finally(sweep),
   };
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
-import { withRecord } from '@/planning/lists';
 import { planProject, type ProjectPlan } from '@/planning/projectPlan';
 import type { Project, ProjectEntry } from '@/planning/records';
+import { keepUnchanged } from './keepUnchanged';
 
 export interface ProjectState {
   /** Every project, in order of entry. */
@@ -17,30 +17,18 @@ export const freshState = (projects: Project[]): ProjectState => ({ projects, pl
 export const createProjectStore = (projects: Project[]): ProjectStore =>
   createStore(() => freshState(projects));
 
-export function withEntry({ projects, plans }: ProjectState, entry: ProjectEntry): ProjectState {
-  const { id } = entry.project;
-  return {
-    projects: withRecord(projects, id, entry.project),
-    plans: new Map(plans).set(id, planProject(entry, plans.get(id))),
-  };
-}
-
-/** Swaps the changed part of a project for its fresh copy. */
-export type Patch = (entry: ProjectEntry) => Partial<ProjectEntry>;
-
-export function withPatch(state: ProjectState, project: Project, patch?: Patch): ProjectState {
-  const plan = state.plans.get(project.id);
-  if (!plan) return { ...state, projects: withRecord(state.projects, project.id, project) };
-  const entry = {
-    project,
-    materials: plan.materials.map(({ material }) => material),
-    purchases: plan.purchases,
-  };
-  return withEntry(state, { ...entry, ...patch?.(entry) });
-}
-
-export function withoutProject(state: ProjectState, id: string): ProjectState {
-  const plans = new Map(state.plans);
-  plans.delete(id);
-  return { projects: withRecord(state.projects, id, undefined), plans };
+/** The state once the project rows, and one project's contents, have been read again. */
+export function afterReload(
+  state: ProjectState,
+  rows: Project[],
+  entry: ProjectEntry | undefined,
+): ProjectState {
+  const projects = keepUnchanged(state.projects, rows);
+  const plans = new Map<string, ProjectPlan>();
+  for (const project of projects) {
+    const known = state.plans.get(project.id);
+    const plan = project.id === entry?.project.id ? planProject(entry) : known;
+    if (plan) plans.set(project.id, keepUnchanged(known, { ...plan, project }));
+  }
+  return { projects, plans };
 }

@@ -100,19 +100,15 @@ function expectedTotals({ materials, quotes, batches }, projectId) {
   return [planned, actual];
 }
 
-/** Every project as a fresh start would read it. Where a copy came from is not shown, and so left out. */
-async function storedPlans(device) {
-  const fresh = await startApp(device);
-  for (const { id } of fresh.store.getState().projects) await fresh.actions.loadProject(id);
-  return plansOf(fresh);
+/** The store of a fresh start that has read every project. */
+async function freshStore(device) {
+  const { store, actions } = await startApp(device);
+  for (const { id } of store.getState().projects) await actions.loadProject(id);
+  return store.getState();
 }
 
-const plansOf = ({ store }) =>
-  JSON.parse(
-    JSON.stringify(Object.fromEntries(store.getState().plans), (key, value) =>
-      key === 'copiedFromId' ? undefined : value,
-    ),
-  );
+/** What a read-only project keeps. Deleting its original still unlinks it. */
+const unlinked = (plan) => ({ ...plan, project: { ...plan.project, copiedFromId: null } });
 
 test('random sequences of every operation keep the data sound, and it survives a backup unchanged', async () => {
   const succeeded = new Set();
@@ -124,7 +120,7 @@ test('random sequences of every operation keep the data sound, and it survives a
         const pick = (list) => list[step.pick % list.length];
         const [p, m, b] = [rows.projects, rows.materials, rows.batches].map(pick);
         const q = pick(rows.quotes.filter(({ materialId }) => materialId === m?.id));
-        const before = plansOf(app);
+        const before = app.store.getState();
 
         await OPERATIONS[step.operation](app, step, { p, m, q, b })?.then(
           () => succeeded.add(step.operation),
@@ -133,8 +129,8 @@ test('random sequences of every operation keep the data sound, and it survives a
         await app.library.sweep();
 
         const records = await app.records();
-        const after = await storedPlans(app.device);
-        expect(plansOf(app)).toEqual(after);
+        expect(app.store.getState()).toEqual(await freshStore(app.device));
+        expect(app.store.getState().projects).toEqual(records.projects);
         expect(await app.device.sqlite.query('PRAGMA foreign_key_check')).toEqual([]);
         expect(app.photoFiles()).toEqual(
           [...new Set(records.images.map(({ fileName }) => fileName))].sort(),
@@ -145,9 +141,10 @@ test('random sequences of every operation keep the data sound, and it survives a
             expectedTotals(records, id).join(),
           );
         }
-        for (const [id, plan] of Object.entries(before)) {
+        for (const [id, plan] of before.plans) {
           const isTarget = id === p?.id && ['move', 'deleteProject'].includes(step.operation);
-          if (!isActive(plan.project) && !isTarget) expect(after[id]).toEqual(plan);
+          if (isActive(plan.project) || isTarget) continue;
+          expect(app.plan(id)).toEqual(app.plan(plan.project.copiedFromId) ? plan : unlinked(plan));
         }
       }
 

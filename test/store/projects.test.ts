@@ -91,6 +91,7 @@ test('deleting a project unlinks its copies, read-only ones too, without dating 
   const { project } = plan(copyId);
   await actions.deleteProject(projectId);
   expect((await records()).projects).toEqual([{ ...project, copiedFromId: null }]);
+  expect(plan(copyId).project.copiedFromId).toBeNull();
 });
 
 test('a change to anything in a project puts it first', async () => {

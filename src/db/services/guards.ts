@@ -7,7 +7,7 @@ import type { Transaction } from '../database';
 import { projects } from '../schema';
 
 /** The one row that a statement should have found. */
-export function found<Row>([row]: Row[], noun: string): Row {
+export function found<Row>([row]: (Row | undefined)[], noun: string): Row {
   if (!row) throw new Refusal(`This ${noun} no longer exists.`);
   return row;
 }

@@ -1,51 +1,16 @@
 import { and, eq, max } from 'drizzle-orm';
-import { groupBy } from '@/planning/lists';
-import type { MaterialEntry, MaterialInput, Photo } from '@/planning/records';
+import type { MaterialInput, Photo } from '@/planning/records';
 import { Refusal } from '@/planning/Refusal';
 import { checked, materialFields } from '@/planning/schemas';
-import { columns } from '../columns';
-import type { Reader, Transaction } from '../database';
-import { photos, lines, materials, quotes } from '../schema';
+import type { Transaction } from '../database';
+import { lines, materials } from '../schema';
 import { beginChange, found } from './guards';
 import { replacePhotos } from './photos';
+import { readProjectEntry } from './projects';
 
 /** A project's materials, or just the one with this id. */
 export const materialsOf = (projectId: string, id?: string) =>
   and(eq(materials.projectId, projectId), id === undefined ? undefined : eq(materials.id, id));
-
-export async function readMaterials(
-  { db }: Reader,
-  projectId: string,
-  id?: string,
-): Promise<MaterialEntry[]> {
-  const scope = materialsOf(projectId, id);
-  const [rows, quoteRows, imageRows] = await Promise.all([
-    db
-      .select(columns.materials)
-      .from(materials)
-      .where(scope)
-      .orderBy(materials.sortOrder, materials.seq),
-    db
-      .select(columns.quotes)
-      .from(quotes)
-      .innerJoin(materials, eq(materials.id, quotes.materialId))
-      .where(scope)
-      .orderBy(quotes.seq),
-    db
-      .select(columns.photos)
-      .from(photos)
-      .innerJoin(materials, eq(materials.id, photos.materialId))
-      .where(scope)
-      .orderBy(photos.seq),
-  ]);
-  const quotesOf = groupBy(quoteRows, (quote) => quote.materialId);
-  const photosOf = groupBy(imageRows, (image) => image.ownerId);
-  return rows.map((row) => ({
-    ...row,
-    quotes: quotesOf.get(row.id) ?? [],
-    photos: photosOf.get(row.id) ?? [],
-  }));
-}
 
 /** Updates the material with this id, or adds one at the end of the list. Returns its id. */
 export async function saveMaterial(
@@ -82,7 +47,8 @@ export async function changeMaterialPhotos(
   change: (photos: Photo[]) => Photo[],
 ): Promise<void> {
   await beginChange(tx, projectId);
-  const { photos } = found(await readMaterials(tx, projectId, id), 'material');
+  const entry = await readProjectEntry(tx, projectId);
+  const { photos } = found([entry?.materials.find((material) => material.id === id)], 'material');
   await replacePhotos(tx, { ownerType: 'material', ownerId: id }, change(photos));
 }
 

@@ -8,33 +8,35 @@ import { columns } from '../columns';
 import type { Reader, Transaction } from '../database';
 import { projects } from '../schema';
 import { beginChange, found } from './guards';
-import { readMaterials } from './materials';
-import { hasPurchases, readBatches } from './purchases';
+import { hasPurchases } from './purchases';
 import { insertRecords } from './records';
 
 /** In order of entry. */
-export async function readProjects({ db }: Reader): Promise<Project[]> {
-  return db.select(columns.projects).from(projects).orderBy(projects.seq);
-}
+export const readProjects = ({ queries }: Reader): Promise<Project[]> => queries.projects.all();
 
-export async function readProject({ db }: Reader, id: string): Promise<Project> {
+async function readProject({ db }: Reader, id: string): Promise<Project> {
   return found(
     await db.select(columns.projects).from(projects).where(eq(projects.id, id)),
     'project',
   );
 }
 
-export async function readProjectEntry(reader: Reader, id: string): Promise<ProjectEntry> {
-  const project = await readProject(reader, id);
-  const [materials, purchases] = await Promise.all([
-    readMaterials(reader, id),
-    readBatches(reader, id),
-  ]);
+/** The project with everything in it, if there is one with this id. */
+export async function readProjectEntry(
+  { queries }: Reader,
+  id: string,
+): Promise<ProjectEntry | undefined> {
+  const [row] = await queries.projectEntry.all({ id });
+  if (!row) return undefined;
+  const { materials, purchases, ...project } = row;
   return { project, materials, purchases };
 }
 
-export async function createProject(tx: Transaction, input: ProjectInput): Promise<string> {
-  const id = tx.newId();
+export async function createProject(
+  tx: Transaction,
+  id: string,
+  input: ProjectInput,
+): Promise<void> {
   await tx.db.insert(projects).values({
     ...checked(projectFields, input),
     id,
@@ -42,7 +44,6 @@ export async function createProject(tx: Transaction, input: ProjectInput): Promi
     createdAt: tx.now,
     updatedAt: tx.now,
   });
-  return id;
 }
 
 export async function updateProject(
@@ -72,11 +73,9 @@ export async function changeProjectStatus(
   await tx.db.update(projects).set({ status, updatedAt: tx.now }).where(eq(projects.id, id));
 }
 
-/** Returns the id of the copy. */
-export async function copyProject(tx: Transaction, id: string): Promise<string> {
-  const copy = copyOf(await readProject(tx, id), await readMaterials(tx, id), tx);
-  await insertRecords(tx, copy);
-  return copy.projects[0].id;
+export async function copyProject(tx: Transaction, id: string, copyId: string): Promise<void> {
+  const original = found([await readProjectEntry(tx, id)], 'project');
+  await insertRecords(tx, copyOf(original, copyId, tx));
 }
 
 /** The schema deletes everything in it, and unlinks its copies. */

@@ -1,11 +1,9 @@
 import { and, eq, ne, or } from 'drizzle-orm';
-import { groupBy } from '@/planning/lists';
-import type { LineInput, PurchaseEntry, PurchaseInput } from '@/planning/records';
+import type { LineInput, PurchaseInput } from '@/planning/records';
 import { Refusal } from '@/planning/Refusal';
 import { checked, lineFields, purchaseFields } from '@/planning/schemas';
-import { columns } from '../columns';
 import type { Reader, Transaction } from '../database';
-import { purchases, photos, lines, materials, projects, quotes } from '../schema';
+import { lines, materials, projects, purchases, quotes } from '../schema';
 import { beginChange, found } from './guards';
 import { replacePhotos } from './photos';
 import { insertRows } from './records';
@@ -13,36 +11,6 @@ import { insertRows } from './records';
 /** A project's purchases, or just the one with this id. */
 const purchasesIn = (projectId: string, id?: string) =>
   and(eq(purchases.projectId, projectId), id === undefined ? undefined : eq(purchases.id, id));
-
-export async function readBatches(
-  { db }: Reader,
-  projectId: string,
-  id?: string,
-): Promise<PurchaseEntry[]> {
-  const scope = purchasesIn(projectId, id);
-  const [rows, lineRows, imageRows] = await Promise.all([
-    db.select(columns.purchases).from(purchases).where(scope).orderBy(purchases.seq),
-    db
-      .select(columns.lines)
-      .from(lines)
-      .innerJoin(purchases, eq(purchases.id, lines.batchId))
-      .where(scope)
-      .orderBy(lines.seq),
-    db
-      .select(columns.photos)
-      .from(photos)
-      .innerJoin(purchases, eq(purchases.id, photos.batchId))
-      .where(scope)
-      .orderBy(photos.seq),
-  ]);
-  const linesOf = groupBy(lineRows, (line) => line.batchId);
-  const photosOf = groupBy(imageRows, (image) => image.ownerId);
-  return rows.map((row) => ({
-    ...row,
-    lines: linesOf.get(row.id) ?? [],
-    photos: photosOf.get(row.id) ?? [],
-  }));
-}
 
 export async function hasPurchases({ db }: Reader, projectId: string): Promise<boolean> {
   const rows = await db

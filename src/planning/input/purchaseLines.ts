@@ -30,13 +30,13 @@ export function figuresWithLines(
   const added = groupBy(typedLines, (line) => line.materialId);
   const removed = groupBy(replaced, (line) => line.materialId);
   return new Map(
-    materials.map((plan) => {
-      const { id } = plan.material;
-      if (!added.has(id) && !removed.has(id)) return [id, plan];
-      const purchased = plan.purchased
+    materials.map((figures) => {
+      const { id } = figures.material;
+      if (!added.has(id) && !removed.has(id)) return [id, figures];
+      const purchased = figures.purchased
         .minus(quantityOf(removed.get(id) ?? []))
         .plus(quantityOf(added.get(id)?.map(packsOf) ?? []));
-      return [id, figuresOf(plan.material, purchased)];
+      return [id, figuresOf(figures.material, purchased)];
     }),
   );
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import { PacksIllustration } from '@/components/brand/PacksIllustration';
 import { QuoteCard } from '@/components/quotes/QuoteCard';
@@ -27,11 +26,7 @@ export function QuoteComparison({ project, figures }: QuoteComparisonProps) {
   const navigation = useStack();
   const { selectedQuoteId, select, showQuoteMenu } = useQuoteCommands(material, currency);
   const canEdit = isActive(project);
-  const { requiredQty, wastePct, quotes } = material;
-  const comparison = useMemo(
-    () => compare({ requiredQty, wastePct }, quotes),
-    [requiredQty, wastePct, quotes],
-  );
+  const comparison = compare(material, material.quotes);
   const verdict = verdictOn(material, comparison.options, currency);
   const better = canEdit && betterSwitch(figures);
 
