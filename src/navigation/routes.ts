@@ -3,7 +3,8 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { MaterialValues, PurchaseValues } from '@/planning/input/forms';
+import type { MaterialValues } from '@/planning/input/materialForm';
+import type { PurchaseValues } from '@/planning/input/purchaseForm';
 
 /** Set on the screen that was adding a photo when Android ended the app. */
 type Resumable<Values> = { resumed?: { values?: Values } };

@@ -4,7 +4,6 @@ import { STATUSES } from './lifecycle';
 import { MAX_LENGTH, MAX_PHOTOS } from './limits';
 import { faultIn, MONEY, PACKS, QUANTITY, WASTE, type NumberRule } from './numberRules';
 import { Refusal } from './Refusal';
-import { formatExact } from './wording/format';
 
 /** Trimmed text. It is required when there is a message for leaving it blank. */
 const text = (max: number, whenBlank?: string) =>
@@ -12,10 +11,9 @@ const text = (max: number, whenBlank?: string) =>
     // SQLite on iOS would cut the text at a NUL.
     z.overwrite((value) => value.replaceAll('\0', '').trim()),
     z.refine((value) => whenBlank === undefined || value !== '', whenBlank),
-    z.refine(
-      (value) => value.length <= max || [...value.slice(0, 2 * max + 1)].length <= max,
-      `Use at most ${formatExact(max)} characters`,
-    ),
+    z.refine((value) => value.length <= max || [...value.slice(0, 2 * max + 1)].length <= max, {
+      error: () => `Use at most ${max.toLocaleString('en-US')} characters`,
+    }),
   );
 
 const number = (rule: NumberRule) =>
@@ -110,6 +108,12 @@ export const photo = z.omit(photoRecord, { ownerType: true, ownerId: true });
 export const photoList = z
   .array(photo)
   .check(z.maxLength(MAX_PHOTOS, `Keep at most ${MAX_PHOTOS} photos`));
+
+export const materialInput = z.extend(materialFields, { photos: photoList });
+export const purchaseInput = z.extend(purchaseFields, {
+  lines: z.array(lineFields),
+  photos: photoList,
+});
 
 /** The value as the schema reads it. Refuses with the first fault. */
 export function checked<Schema extends z.ZodMiniType>(

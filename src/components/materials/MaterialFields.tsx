@@ -1,8 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import type { MaterialValues } from '@/planning/input/forms';
+import { materialRules, type MaterialValues } from '@/planning/input/materialForm';
 import { readNumber } from '@/planning/input/readNumber';
-import { quantityIn, WASTE } from '@/planning/numberRules';
 import { neededFor } from '@/planning/packs';
 import { formatQuantity } from '@/planning/wording/format';
 import { NumberField } from '../numbers/NumberField';
@@ -27,8 +26,8 @@ function NeedPreview({ form, unit }: Pick<MaterialFieldsProps, 'form'> & { unit:
     control: form.control,
     name: ['requiredQty', 'wastePct'],
   });
-  const requiredQty = readNumber(quantityText, quantityIn(unit)).value;
-  const wastePct = readNumber(wasteText, WASTE).value;
+  const requiredQty = readNumber(quantityText, materialRules(unit).requiredQty).value;
+  const wastePct = readNumber(wasteText, materialRules(unit).wastePct).value;
   if (requiredQty === undefined || wastePct === undefined) return null;
   const needed = formatQuantity(neededFor({ requiredQty, wastePct }), unit).trim();
   return (
@@ -57,7 +56,7 @@ export function MaterialFields({ form, unitInUse }: MaterialFieldsProps) {
           form={form}
           name="requiredQty"
           label="Required quantity"
-          rule={quantityIn(unit)}
+          rule={materialRules(unit).requiredQty}
           next="unit"
         />
         <TextField
@@ -83,7 +82,7 @@ export function MaterialFields({ form, unitInUse }: MaterialFieldsProps) {
         form={form}
         name="wastePct"
         label="Waste allowance"
-        rule={WASTE}
+        rule={materialRules(unit).wastePct}
         suffix="%"
         selectTextOnFocus
         beside={

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import type { FieldRule } from '@/planning/input/fieldRules';
 import { canBecomeValid, readNumber } from '@/planning/input/readNumber';
-import type { NumberRule } from '@/planning/numberRules';
 import { useField, type FieldProps } from '../ui/form/useField';
 
 export interface NumberInputProps<Values extends FieldValues> extends FieldProps<Values> {
-  rule: NumberRule;
+  rule: FieldRule;
 }
 
 /** `1,200` may be on its way to `1,200.50`. Once typing pauses, it is time to ask. */

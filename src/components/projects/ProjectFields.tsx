@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { currencyName, suggestCurrencies } from '@/planning/input/currencies';
-import { budgetIn, type ProjectValues } from '@/planning/input/forms';
+import { projectRules, type ProjectValues } from '@/planning/input/projectForm';
 import type { ProjectPlan } from '@/planning/projectPlan';
 import { currencySymbol } from '@/planning/wording/format';
 import { NumberField } from '../numbers/NumberField';
@@ -69,7 +69,7 @@ export function ProjectFields({ form, plan }: ProjectFieldsProps) {
         name="budget"
         label="Budget"
         placeholder="Optional"
-        rule={budgetIn(code)}
+        rule={projectRules(code).budget}
         prefix={name && currencySymbol(code)}
       />
     </>

@@ -1,9 +1,8 @@
 import { TextInput, View } from 'react-native';
 import type { Decimal } from '@/planning/decimal';
-import type { LineValues, PurchaseValues } from '@/planning/input/forms';
+import { purchaseRules, type PurchaseValues, type ReadLine } from '@/planning/input/purchaseForm';
 import { describeLinePrices } from '@/planning/input/purchaseLines';
 import { moneyText } from '@/planning/input/readNumber';
-import { moneyIn } from '@/planning/numberRules';
 import { currencySymbol, formatMoney } from '@/planning/wording/format';
 import { moreOrLess } from '@/planning/wording/phrases';
 import { usePalette } from '@/theme/usePalette';
@@ -17,7 +16,7 @@ import { Caption, TABULAR, Text } from '../ui/Text';
 
 interface AmountPaidProps {
   form: Form<PurchaseValues>;
-  typedLines: readonly LineValues[];
+  typedLines: readonly ReadLine[];
   /** The typedLines at quoted prices. It is offered, and never filled in unasked. */
   estimate: Decimal | null;
   currency: string;
@@ -29,7 +28,7 @@ export function AmountPaid({ form, typedLines, estimate, currency, autoFocus }: 
     form,
     name: 'amountPaid',
     label: 'Amount paid',
-    rule: moneyIn(currency),
+    rule: purchaseRules(currency).amountPaid,
     next: 'store',
   });
   const palette = usePalette();

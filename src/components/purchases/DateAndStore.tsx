@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { today, type Day } from '@/planning/days';
-import type { PurchaseValues } from '@/planning/input/forms';
+import type { PurchaseValues } from '@/planning/input/purchaseForm';
 import { formatShortDay } from '@/planning/wording/dates';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Suggestions } from '../ui/form/Suggestions';

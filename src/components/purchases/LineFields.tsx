@@ -1,9 +1,8 @@
 import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
-import type { PurchaseValues } from '@/planning/input/forms';
+import { lineRules, type PurchaseValues } from '@/planning/input/purchaseForm';
 import { fieldText } from '@/planning/input/readNumber';
-import { moneyIn, PACKS, QUANTITY } from '@/planning/numberRules';
 import type { MaterialEntry, Quote } from '@/planning/records';
 import { currencySymbol, withUnit } from '@/planning/wording/format';
 import { NumberField } from '../numbers/NumberField';
@@ -41,11 +40,12 @@ export const LineFields = memo(function LineFields({
     control: form.control,
     name: [`${line}.quoteId`, `${line}.packSize`],
   });
+  const rules = lineRules(material.unit, currency);
   const packs = useNumberField({
     form,
     name: `${line}.packsBought`,
     label: 'Packs bought',
-    rule: PACKS,
+    rule: rules.packsBought,
   });
   const [hadPrice] = useState(() => form.getValues(`${line}.linePrice`) !== '');
   const [wantsPrice, setWantsPrice] = useState(false);
@@ -89,7 +89,7 @@ export const LineFields = memo(function LineFields({
                 form={form}
                 name={`${line}.packSize`}
                 label="Pack size"
-                rule={QUANTITY}
+                rule={rules.packSize}
                 suffix={material.unit}
               />
             )}
@@ -99,7 +99,7 @@ export const LineFields = memo(function LineFields({
                 name={`${line}.linePrice`}
                 label="Line price"
                 placeholder="All packs"
-                rule={moneyIn(currency)}
+                rule={rules.linePrice}
                 prefix={currencySymbol(currency)}
                 autoFocus={wantsPrice}
               />

@@ -1,5 +1,5 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
-import type { PurchaseValues } from '@/planning/input/forms';
+import { readLines, type PurchaseValues } from '@/planning/input/purchaseForm';
 import { figuresWithLines, quotedEstimate } from '@/planning/input/purchaseLines';
 import type { ProjectPlan } from '@/planning/projectPlan';
 import type { PurchaseEntry } from '@/planning/records';
@@ -21,7 +21,7 @@ interface PurchaseFieldsProps {
 export function PurchaseFields({ form, plan, purchase }: PurchaseFieldsProps) {
   const currency = plan.project.currencyCode;
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
-  const typedLines = useWatch({ control: form.control, name: 'lines' });
+  const typedLines = readLines(useWatch({ control: form.control, name: 'lines' }), plan);
   const stores = storesOf(plan);
   const figuresById = figuresWithLines(typedLines, plan.materials, purchase?.lines ?? []);
   return (

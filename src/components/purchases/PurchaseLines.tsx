@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import type { PurchaseValues } from '@/planning/input/forms';
+import type { PurchaseValues } from '@/planning/input/purchaseForm';
 import type { FiguresById } from '@/planning/input/purchaseLines';
 import { formatCount } from '@/planning/wording/format';
 import { describeEffect } from '@/planning/wording/phrases';

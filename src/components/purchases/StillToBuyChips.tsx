@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { LineValues } from '@/planning/input/forms';
+import type { LineValues } from '@/planning/input/purchaseForm';
 import { lineFor } from '@/planning/input/purchaseLines';
 import type { MaterialFigures } from '@/planning/materialFigures';
 import { formatExact } from '@/planning/wording/format';

@@ -1,4 +1,4 @@
-import { moneyIn, quantityIn } from '@/planning/numberRules';
+import { quoteRules } from '@/planning/input/quoteForm';
 import { neededFor } from '@/planning/packs';
 import { currencySymbol, formatQuantity } from '@/planning/wording/format';
 import { NumberField } from '../numbers/NumberField';
@@ -15,6 +15,7 @@ interface QuoteFieldsProps extends QuotePreviewProps {
 
 export function QuoteFields({ form, material, currency, quoteId, stores }: QuoteFieldsProps) {
   const { name, unit } = material;
+  const rules = quoteRules(unit, currency);
   return (
     <>
       <Text color="muted">
@@ -38,7 +39,7 @@ export function QuoteFields({ form, material, currency, quoteId, stores }: Quote
           form={form}
           name="packSize"
           label="Pack size"
-          rule={quantityIn(unit)}
+          rule={rules.packSize}
           suffix={unit}
           next="packPrice"
         />
@@ -46,7 +47,7 @@ export function QuoteFields({ form, material, currency, quoteId, stores }: Quote
           form={form}
           name="packPrice"
           label="Pack price"
-          rule={moneyIn(currency)}
+          rule={rules.packPrice}
           prefix={currencySymbol(currency)}
         />
       </FieldPair>

@@ -1,8 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { compare } from '@/planning/comparison';
-import type { QuoteValues } from '@/planning/input/forms';
+import { quoteRules, type QuoteValues } from '@/planning/input/quoteForm';
 import { readNumber } from '@/planning/input/readNumber';
-import { moneyIn, quantityIn } from '@/planning/numberRules';
 import type { MaterialEntry, Quote } from '@/planning/records';
 import {
   formatCount,
@@ -69,8 +68,9 @@ export function QuotePreview({ form, quoteId = '', material, currency }: QuotePr
     control: form.control,
     name: ['label', 'packSize', 'packPrice'],
   });
-  const packSize = readNumber(sizeText, quantityIn(material.unit)).value;
-  const packPrice = readNumber(priceText, moneyIn(currency)).value;
+  const rules = quoteRules(material.unit, currency);
+  const packSize = readNumber(sizeText, rules.packSize).value;
+  const packPrice = readNumber(priceText, rules.packPrice).value;
   return (
     <Card className="min-h-[120px] justify-center gap-1.5">
       {packSize === undefined || packPrice === undefined ? (

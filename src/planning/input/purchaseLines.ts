@@ -1,20 +1,20 @@
 import { decimal, sum, type Decimal } from '../decimal';
 import { groupBy } from '../lists';
 import { figuresOf, type MaterialFigures } from '../materialFigures';
-import { moneyIn, PACKS, QUANTITY } from '../numberRules';
+import { PACKS } from '../numberRules';
 import { packsFor } from '../packs';
 import { quantityOf } from '../progress';
 import type { Line, Quote } from '../records';
 import { formatMoney } from '../wording/format';
 import { moreOrLess } from '../wording/phrases';
-import type { LineValues } from './forms';
-import { fieldText, readNumber } from './readNumber';
+import type { LineValues, ReadLine } from './purchaseForm';
+import { fieldText } from './readNumber';
 
 export type FiguresById = ReadonlyMap<string, MaterialFigures>;
 
-const packsOf = (line: LineValues) => ({
-  packsBought: readNumber(line.packsBought, PACKS).value ?? 0,
-  packSize: readNumber(line.packSize, QUANTITY).value ?? 0,
+const packsOf = (line: ReadLine) => ({
+  packsBought: line.packsBought ?? 0,
+  packSize: line.packSize ?? 0,
 });
 
 /**
@@ -23,7 +23,7 @@ const packsOf = (line: LineValues) => ({
  * @param replaced The saved lines of the purchase that is being edited.
  */
 export function figuresWithLines(
-  typedLines: readonly LineValues[],
+  typedLines: readonly ReadLine[],
   materials: readonly MaterialFigures[],
   replaced: readonly Line[],
 ): FiguresById {
@@ -55,7 +55,7 @@ export function lineFor({ material, shortage }: MaterialFigures, quote: Quote | 
 
 /** The lines at quoted prices. Null unless each line is a pack that its quote still offers. */
 export function quotedEstimate(
-  typedLines: readonly LineValues[],
+  typedLines: readonly ReadLine[],
   figuresById: FiguresById,
 ): Decimal | null {
   const costs = typedLines.flatMap((line) => {
@@ -72,13 +72,11 @@ export function quotedEstimate(
 
 /** The line prices set against the amount paid. Null when no line has one. */
 export function describeLinePrices(
-  typedLines: readonly LineValues[],
+  typedLines: readonly ReadLine[],
   paid: number | undefined,
   currency: string,
 ): string | null {
-  const prices = typedLines.flatMap(
-    (line) => readNumber(line.linePrice, moneyIn(currency)).value ?? [],
-  );
+  const prices = typedLines.flatMap((line) => line.linePrice ?? []);
   if (prices.length === 0) return null;
   const total = sum(prices);
   const subject =

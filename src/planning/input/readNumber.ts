@@ -1,5 +1,6 @@
 import { decimal, type Numeric } from '../decimal';
-import { faultIn, type NumberRule } from '../numberRules';
+import { faultIn } from '../numberRules';
+import type { FieldRule } from './fieldRules';
 
 export type Reading =
   | { value: number; fault?: undefined; choices?: undefined }
@@ -38,7 +39,7 @@ function valueBy(pattern: RegExp, text: string) {
 }
 
 /** Reads a number as people type it, the same way in every region. */
-export function readNumber(text: string, rule: NumberRule): Reading {
+export function readNumber(text: string, rule: FieldRule): Reading {
   const typed = text.length > LONGEST ? '' : bare(text, rule.signs);
   const values = [PLAIN, ...GROUPED].flatMap((pattern) => valueBy(pattern, typed));
   const [value] = values;
@@ -62,7 +63,7 @@ export function readNumber(text: string, rule: NumberRule): Reading {
 const ENDINGS = ['', '0', '1', '00', '000', '.0', ',0', ',000', '0,000', '00,000'];
 
 /** Whether typing on could still make this a valid number. */
-export function canBecomeValid(text: string, rule: NumberRule): boolean {
+export function canBecomeValid(text: string, rule: FieldRule): boolean {
   const restOfSigns = (rule.signs ?? []).flatMap((sign) =>
     [...sign].map((_, index) => sign.slice(index)),
   );

@@ -2,12 +2,13 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useFormState, type DefaultValues, type FieldValues } from 'react-hook-form';
-import type { ZodMiniType } from 'zod/mini';
+import * as z from 'zod/mini';
 import type { Form } from '@/components/ui/form/useField';
 import { confirm } from '@/components/ui/sheet/dialogs';
 import { showToast } from '@/components/ui/toast';
 import { explain } from '@/device/failures';
 import { useStack } from '@/navigation/routes';
+import type { FormReader } from '@/planning/input/form';
 import { useRuntime } from '@/store/hooks';
 
 interface EditorOptions<Values, Input, Saved> {
@@ -16,8 +17,7 @@ interface EditorOptions<Values, Input, Saved> {
   initial: DefaultValues<Values>;
   /** What had been typed when Android ended the app. */
   resumed?: Values;
-  /** One field may decide how another is read: a currency, the budget. */
-  schemaFor: (values: Values) => ZodMiniType<Input, Values>;
+  reader: FormReader<Values, Input>;
   save: (input: Input) => Promise<Saved>;
   /** Where to go once saved. Back, unless given. */
   onSaved?: (saved: Saved) => void;
@@ -46,7 +46,7 @@ const confirmDiscard = () =>
 export function useEditor<Values extends FieldValues, Input, Saved>(
   options: EditorOptions<Values, Input, Saved>,
 ): Editor<Values> {
-  const { noun, initial, resumed, schemaFor, save, onSaved } = options;
+  const { noun, initial, resumed, reader, save, onSaved } = options;
   const navigation = useStack();
   const { intake } = useRuntime();
   const phase = useRef<'editing' | 'saving' | 'leaving'>('editing');
@@ -58,7 +58,9 @@ export function useEditor<Values extends FieldValues, Input, Saved>(
   >({
     mode: 'all',
     defaultValues: initial,
-    resolver: (values, ...rest) => standardSchemaResolver(schemaFor(values))(values, ...rest),
+    resolver: standardSchemaResolver(
+      z.pipe(z.transform<Values, unknown>(reader.read), reader.schema),
+    ),
   });
   const { isDirty } = useFormState({ control });
 

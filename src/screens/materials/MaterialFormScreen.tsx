@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { inform } from '@/components/ui/sheet/dialogs';
 import { dismissSheet } from '@/components/ui/sheet/sheetStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { materialForm, materialValues, type MaterialValues } from '@/planning/input/forms';
+import { materialForm, materialValues } from '@/planning/input/materialForm';
 import { findFigures } from '@/planning/projectPlan';
 import type { MaterialEntry } from '@/planning/records';
 import { purchasesOf } from '@/planning/shopping';
@@ -28,7 +28,7 @@ export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialF
     noun: 'Material',
     initial: materialValues(saved),
     resumed: resumed?.values,
-    schemaFor: ({ unit }: MaterialValues) => materialForm(unit),
+    reader: materialForm,
     save: (input) => actions.saveMaterial(projectId, input, materialId),
     onSaved: materialId
       ? undefined

@@ -1,6 +1,6 @@
 import { ProjectFields } from '@/components/projects/ProjectFields';
 import type { ScreenProps } from '@/navigation/routes';
-import { projectForm, projectValues, type ProjectValues } from '@/planning/input/forms';
+import { projectForm, projectValues } from '@/planning/input/projectForm';
 import { useLoadedPlan, useProjects, useRuntime } from '@/store/hooks';
 import { EditorScreen } from '../editor/EditorScreen';
 import { useEditor } from '../editor/useEditor';
@@ -14,8 +14,7 @@ export function ProjectFormScreen({ route, navigation }: ScreenProps<'ProjectFor
   const editor = useEditor({
     noun: 'Project',
     initial: projectValues(plan?.project, usualCurrency),
-    schemaFor: ({ currencyCode }: ProjectValues) =>
-      projectForm(currencyCode, plan?.project.currencyCode),
+    reader: projectForm(plan?.project.currencyCode),
     save: (input) => actions.saveProject(input, projectId),
     onSaved: projectId ? undefined : (id) => navigation.replace('Project', { projectId: id }),
   });

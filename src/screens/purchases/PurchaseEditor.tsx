@@ -3,7 +3,7 @@ import { PurchaseFields } from '@/components/purchases/PurchaseFields';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/form/TextField';
 import { useStack } from '@/navigation/routes';
-import { purchaseForm, purchaseValues, type PurchaseValues } from '@/planning/input/forms';
+import { purchaseForm, purchaseValues, type PurchaseValues } from '@/planning/input/purchaseForm';
 import type { ProjectPlan } from '@/planning/projectPlan';
 import type { PurchaseEntry } from '@/planning/records';
 import { alsoDeletes } from '@/planning/wording/phrases';
@@ -22,16 +22,16 @@ interface PurchaseEditorProps {
 export function PurchaseEditor(props: PurchaseEditorProps) {
   // Kept as they were on opening: once saved, the plan would count the lines a second time.
   const [{ plan, purchase, resumed }] = useState(props);
-  const { id: projectId, currencyCode } = plan.project;
+  const projectId = plan.project.id;
   const { actions } = useRuntime();
   const navigation = useStack();
-  const schema = purchaseForm(currencyCode);
+  const reader = purchaseForm(plan);
 
   const editor = useEditor({
     noun: 'Purchase',
     initial: purchaseValues(purchase),
     resumed,
-    schemaFor: () => schema,
+    reader,
     save: (input) => actions.savePurchase(projectId, input, purchase?.id),
   });
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { QuoteFields } from '@/components/quotes/QuoteFields';
 import type { ScreenProps } from '@/navigation/routes';
-import { quoteForm, quoteValues } from '@/planning/input/forms';
+import { quoteForm, quoteValues } from '@/planning/input/quoteForm';
 import { storesOf } from '@/planning/shopping';
 import { useMaterialFigures, usePlan, useRuntime } from '@/store/hooks';
 import { EditorScreen } from '../editor/EditorScreen';
@@ -18,12 +18,12 @@ function QuoteEditor({ route, onAddAnother }: QuoteEditorProps) {
   const [plan] = useState(usePlan(projectId));
   const { material } = useMaterialFigures(plan, materialId);
   const currency = plan.project.currencyCode;
-  const schema = quoteForm(material.unit, currency);
+  const reader = quoteForm(material.unit, currency);
 
   const editor = useEditor({
     noun: 'Quote',
     initial: quoteValues(material.quotes.find(({ id }) => id === quoteId)),
-    schemaFor: () => schema,
+    reader,
     save: (input) => actions.saveQuote(material, input, quoteId),
   });
 

@@ -1,0 +1,29 @@
+import type { ZodMiniType } from 'zod/mini';
+import type { FieldRule } from './fieldRules';
+import { readNumber } from './readNumber';
+
+/** A record's fields as a form holds them: each number is the text that was typed. */
+export type AsTyped<Input> = {
+  [Name in keyof Input]: NonNullable<Input[Name]> extends number ? string : Input[Name];
+};
+
+/** How what is typed in a form becomes a record. */
+export interface FormReader<Values, Input> {
+  /** The schema that storage checks too. */
+  schema: ZodMiniType<Input>;
+  /** Reads each number. One that cannot be read is undefined, which the schema refuses. */
+  read(values: Values): Record<keyof Input, unknown>;
+}
+
+/** The number in each field that has a rule: null where it may be blank and is, undefined where it fails. */
+export function readNumbers<Name extends string>(
+  values: Record<NoInfer<Name>, string>,
+  rules: Record<Name, FieldRule>,
+) {
+  const numbers = {} as Record<Name, number | null | undefined>;
+  for (const name in rules) {
+    const isLeftOut = rules[name].isOptional && values[name].trim() === '';
+    numbers[name] = isLeftOut ? null : readNumber(values[name], rules[name]).value;
+  }
+  return numbers;
+}
