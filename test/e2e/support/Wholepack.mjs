@@ -2,8 +2,6 @@ import { readFile } from 'node:fs/promises';
 
 /** The app as a user handles it: by what the screen says. */
 export class Wholepack {
-  taps = 0;
-
   constructor(page) {
     this.page = page;
     this.sheet = page.getByRole('dialog');
@@ -30,7 +28,6 @@ export class Wholepack {
     for (const target of targets) {
       const uncovered = this.page.locator(':not([inert] *)');
       await (target.tap ? target : this.button(target).and(uncovered).first()).tap();
-      this.taps += 1;
     }
   }
 
