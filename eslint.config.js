@@ -62,6 +62,15 @@ const ITERATOR_HELPER =
   'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]' +
   '[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]';
 
+const BANNED_IMPORTS = [
+  ...['react-native-calendars', '@expo/vector-icons', '@expo-google-fonts/inter'].map((name) => ({
+    name,
+    allowTypeImports: true,
+    message: 'Import the one part by its own path: the index ships all of them.',
+  })),
+  { name: 'react-native', importNames: ['Alert', 'Modal'], message: 'Use a sheet.' },
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'reports', 'android', 'ios']),
   expo,
@@ -100,17 +109,27 @@ module.exports = defineConfig([
           selector: 'Literal[value="web"], Property[key.name="web"]',
           message: 'The app never asks whether it runs in a browser.',
         },
+        {
+          selector:
+            'Literal[value=/[a-z]-\\[[\\d#]/], TemplateElement[value.raw=/[a-z]-\\[[\\d#]/]',
+          message: 'Name the size or colour in theme/tokens.ts.',
+        },
       ],
+      'no-restricted-imports': ['error', ...BANNED_IMPORTS],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/device/expo/**'],
+    rules: {
       'no-restricted-imports': [
         'error',
-        ...['react-native-calendars', '@expo/vector-icons', '@expo-google-fonts/inter'].map(
-          (name) => ({
-            name,
-            allowTypeImports: true,
-            message: 'Import the one part by its own path: the index ships all of them.',
-          }),
-        ),
-        { name: 'react-native', importNames: ['Alert', 'Modal'], message: 'Use a sheet.' },
+        ...BANNED_IMPORTS,
+        {
+          name: 'react-native',
+          importNames: ['Platform'],
+          message: 'Only the device knows where the app runs.',
+        },
       ],
     },
   },

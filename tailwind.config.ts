@@ -3,7 +3,16 @@ import { fontScale } from 'nativewind/theme';
 import type { Config } from 'tailwindcss';
 import defaultTheme from 'tailwindcss/defaultTheme';
 import plugin from 'tailwindcss/plugin';
-import { COLUMN_WIDTH, fonts, palettes, radii, textSizes, type Palette } from './src/theme/tokens';
+import {
+  bareTextSizes,
+  COLUMN_WIDTH,
+  extraSpacingSteps,
+  fonts,
+  palettes,
+  radii,
+  textSizes,
+  type Palette,
+} from './src/theme/tokens';
 
 const mapValues = <T, U>(object: Record<string, T>, map: (value: T, key: string) => U) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, map(value, key)]));
@@ -29,12 +38,18 @@ export default {
     },
     fontFamily: fonts,
     // Text is in rem and space in px, so a larger text size grows only the text, as on a phone.
-    fontSize: mapValues<readonly [number, number], [string, string]>(textSizes, ([size, line]) => [
-      rem(size),
-      rem(line),
-    ]),
-    spacing: mapValues({ ...defaultTheme.spacing }, (value, step) =>
-      step === 'px' ? value : `${Number(step) * 4}px`,
+    fontSize: {
+      ...mapValues<readonly [number, number], [string, string]>(textSizes, ([size, line]) => [
+        rem(size),
+        rem(line),
+      ]),
+      ...mapValues(bareTextSizes, rem),
+    },
+    spacing: Object.fromEntries(
+      [...Object.keys(defaultTheme.spacing), ...extraSpacingSteps].map((step) => [
+        step,
+        step === 'px' ? '1px' : `${Number(step) * 4}px`,
+      ]),
     ),
     extend: {
       spacing: mapValues(

@@ -80,12 +80,13 @@ export function App({ device }: AppProps) {
       <KeyboardProvider>
         <StatusBar style="auto" />
         <View className="flex-1 overflow-hidden bg-page">
-          <SheetHost onBackKey={device.onBackKey}>
-            <ErrorBoundary FallbackComponent={Crashed} onReset={() => setHasCrashed(true)}>
-              {hasFonts && <Stage device={device} startup={startup} hasCrashed={hasCrashed} />}
-            </ErrorBoundary>
-            <ToastHost />
-          </SheetHost>
+          <ToastHost>
+            <SheetHost onBackKey={device.onBackKey}>
+              <ErrorBoundary FallbackComponent={Crashed} onReset={() => setHasCrashed(true)}>
+                {hasFonts && <Stage device={device} startup={startup} hasCrashed={hasCrashed} />}
+              </ErrorBoundary>
+            </SheetHost>
+          </ToastHost>
         </View>
       </KeyboardProvider>
     </SafeAreaProvider>

@@ -21,7 +21,7 @@ import type {
   PurchaseInput,
   QuoteInput,
 } from '@/planning/records';
-import type { ProjectStore } from './projectStore';
+import { afterReload, type ProjectStore } from './projectStore';
 
 export type Actions = ReturnType<typeof createActions>;
 

@@ -84,7 +84,22 @@ export const textSizes = {
   display: [34, 40],
 } as const;
 
-export const radii = { badge: 8, field: 12, button: 14, card: 16, hero: 20, sheet: 24 };
+/** Sizes with no line height of their own: one would put an input's text off centre on iOS. */
+export const bareTextSizes = { ring: 11, pill: 14, field: 16, count: 18, amount: 38 };
+
+/** Steps of 4 points that Tailwind's own scale lacks. */
+export const extraSpacingSteps = [0.75, 4.5, 9.5, 11.5, 12.5, 13, 30, 76];
+
+export const radii = {
+  sliver: 2,
+  pack: 4,
+  badge: 8,
+  field: 12,
+  button: 14,
+  card: 16,
+  hero: 20,
+  sheet: 24,
+};
 
 /** In a wider window the app is a centred column of this width. */
 export const COLUMN_WIDTH = 560;

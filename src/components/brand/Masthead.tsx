@@ -10,7 +10,7 @@ export function Masthead() {
         <Mark size={88} />
       </View>
       <Figure role="heading">Wholepack</Figure>
-      <View className="max-w-[304px]">
+      <View className="max-w-76">
         <Text size="heading" color="muted" className="text-center">
           Know what the whole job costs before you buy.
         </Text>

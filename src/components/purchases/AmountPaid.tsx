@@ -51,7 +51,7 @@ export function AmountPaid({ form, typedLines, estimate, currency, autoFocus }: 
             autoFocus={autoFocus}
             placeholder={field.message ? '' : '0.00'}
             placeholderTextColor={palette.edge}
-            className={`min-h-12 min-w-10 flex-1 p-0 font-bold text-ink outline-none ${isLong ? 'text-[1.125rem]' : 'text-[2.375rem]'}`}
+            className={`min-h-12 min-w-10 flex-1 p-0 font-bold text-ink outline-none ${isLong ? 'text-count' : 'text-amount'}`}
             style={TABULAR}
           />
         </View>

@@ -53,7 +53,7 @@ export function PackStepper({
           {...input}
           aria-invalid={!!message}
           selectTextOnFocus
-          className="absolute h-full w-full p-0 text-center font-semibold text-[1.125rem] text-ink outline-none"
+          className="absolute h-full w-full p-0 text-center font-semibold text-count text-ink outline-none"
           style={TABULAR}
         />
       </View>

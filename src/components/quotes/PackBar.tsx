@@ -40,13 +40,13 @@ export function PackBar({
       style={{ width: percent(share(held, scale)) }}
     >
       <View
-        className={`flex-row overflow-hidden rounded-[4px] ${blocks > 16 ? 'gap-px' : 'gap-[3px]'}`}
+        className={`flex-row overflow-hidden rounded-pack ${blocks > 16 ? 'gap-px' : 'gap-0.75'}`}
         style={{ height: HEIGHT }}
       >
         {Array.from({ length: blocks }, (_, index) => (
           <View
             key={index}
-            className={`flex-1 ${blocks > 16 ? 'rounded-[2px]' : 'rounded-[4px]'} ${isHighlighted ? 'bg-accent' : 'bg-pack'}`}
+            className={`flex-1 ${blocks > 16 ? 'rounded-sliver' : 'rounded-pack'} ${isHighlighted ? 'bg-accent' : 'bg-pack'}`}
           />
         ))}
         <View

@@ -72,7 +72,7 @@ export function QuotePreview({ form, quoteId = '', material, currency }: QuotePr
   const packSize = readNumber(sizeText, rules.packSize).value;
   const packPrice = readNumber(priceText, rules.packPrice).value;
   return (
-    <Card className="min-h-[120px] justify-center gap-1.5">
+    <Card className="min-h-30 justify-center gap-1.5">
       {packSize === undefined || packPrice === undefined ? (
         <Text size="label" color="muted" className="px-6 text-center">
           Enter a pack size and price to see what the whole job would cost.

@@ -12,7 +12,7 @@ export interface BadgeProps {
 export function Badge({ label, tone, icon }: BadgeProps) {
   const { color, tint } = TONES[tone];
   return (
-    <View className={`max-w-full flex-row items-center gap-1 rounded-badge px-2 py-[3px] ${tint}`}>
+    <View className={`max-w-full flex-row items-center gap-1 rounded-badge px-2 py-0.75 ${tint}`}>
       {icon && <Icon name={icon} size={13} color={color} />}
       <Text size="micro" weight="semibold" color={color}>
         {label}

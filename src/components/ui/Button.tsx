@@ -37,7 +37,7 @@ export function Button({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`max-w-full flex-row items-center justify-center gap-2 active:opacity-70 ${isCompact ? 'min-h-11' : 'min-h-[50px]'} ${box} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 active:opacity-70 ${isCompact ? 'min-h-11' : 'min-h-12.5'} ${box} ${className}`}
     >
       {icon && <Icon name={icon} color={color} />}
       <Text

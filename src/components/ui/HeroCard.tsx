@@ -11,7 +11,7 @@ interface HeroCardProps extends PropsWithChildren {
 /** The one solid card of a screen, with its big figure. */
 export function HeroCard({ label, figure, children }: HeroCardProps) {
   return (
-    <View className="gap-2.5 rounded-hero bg-hero px-[18px] py-4">
+    <View className="gap-2.5 rounded-hero bg-hero px-4.5 py-4">
       <View accessible>
         <Caption color="hero-label">{label}</Caption>
         <Figure color="on-hero">{figure}</Figure>

@@ -34,7 +34,7 @@ export function ProgressRing({ percent }: ProgressRingProps) {
           )}
         </Svg>
       </View>
-      <Text allowFontScaling={false} className="font-semibold text-[11px] text-muted">
+      <Text allowFontScaling={false} className="font-semibold text-ring text-muted">
         {percent}%
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useReportFooterHeight } from './footerHeights';
+import { useToastClearance } from './toast';
 
 interface ScreenProps extends PropsWithChildren {
   /** Black, and as wide as the window. Otherwise a wide window shows a centred column. */
@@ -38,7 +38,7 @@ export function ScreenBody({ children }: PropsWithChildren) {
 /** The bar for a screen's main actions. Its ground runs on under the home bar. */
 export function ScreenFooter({ children }: PropsWithChildren) {
   const [height, setHeight] = useState(0);
-  useReportFooterHeight(height);
+  useToastClearance(height);
   const { bottom } = useSafeAreaInsets();
   return (
     <View

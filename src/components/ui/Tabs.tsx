@@ -17,10 +17,10 @@ export function Tabs<Name extends string>({ tabs, selected, onSelect }: TabsProp
           role="tab"
           aria-selected={name === selected}
           onPress={() => onSelect(name)}
-          className="min-h-11 grow basis-text-sm p-[3px] active:opacity-70"
+          className="min-h-11 grow basis-text-sm p-0.75 active:opacity-70"
         >
           <View
-            className={`min-h-[38px] justify-center rounded-field px-2 py-1 ${name === selected ? 'bg-thumb' : 'bg-divider'}`}
+            className={`min-h-9.5 justify-center rounded-field px-2 py-1 ${name === selected ? 'bg-thumb' : 'bg-divider'}`}
           >
             <Text
               size="label"

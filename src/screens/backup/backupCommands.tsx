@@ -3,8 +3,7 @@ import type { Destination, Exported } from '@/backup/exporter';
 import { Cancelled, type Job } from '@/backup/job';
 import { Notice } from '@/components/ui/Notice';
 import { inform } from '@/components/ui/sheet/dialogs';
-import { showBusy, showProgress } from '@/components/ui/sheet/progress';
-import { closeSheet } from '@/components/ui/sheet/sheetStore';
+import { hideProgress, showBusy, showProgress } from '@/components/ui/sheet/progress';
 import { showToast } from '@/components/ui/toast';
 import { formatCount } from '@/planning/wording/format';
 import type { Runtime } from '@/store/runtime';
@@ -22,7 +21,7 @@ async function asJob(title: string, whenCancelled: string, work: (job: Job) => P
     if (!(error instanceof Cancelled)) throw error;
     showToast(whenCancelled);
   } finally {
-    closeSheet();
+    hideProgress();
   }
 }
 
@@ -91,7 +90,7 @@ export function backupCommands({ backups, device }: Runtime) {
     recover: () =>
       attempt('Not recovered. Your data is unchanged', async () => {
         showBusy('Reading the previous data');
-        if (await backups.recover(approveRecovery).finally(closeSheet)) {
+        if (await backups.recover(approveRecovery).finally(hideProgress)) {
           showToast('Previous data recovered');
         }
       }),

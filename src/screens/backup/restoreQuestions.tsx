@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { confirm } from '@/components/ui/sheet/dialogs';
 import { SheetBody } from '@/components/ui/sheet/SheetBody';
-import { ask, dismissSheet } from '@/components/ui/sheet/sheetStore';
+import { ask } from '@/components/ui/sheet/sheetStore';
 import { formatInstant } from '@/planning/wording/dates';
 
 export const previewImport = ({ exportedAt, incoming, present }: Preview) =>
@@ -26,7 +26,7 @@ export const previewImport = ({ exportedAt, incoming, present }: Preview) =>
 
 export function confirmReplace({ present: { restoredAt } }: Preview) {
   const title = 'Replace everything on this device?';
-  return ask<'replace' | 'export previous'>(title, (answer) => (
+  return ask<'replace' | 'export previous'>(title, (answer, dismiss) => (
     <SheetBody
       title={title}
       text="Your present projects are set aside, and the backup takes their place."
@@ -48,7 +48,7 @@ export function confirmReplace({ present: { restoredAt } }: Preview) {
           onPress={() => answer('export previous')}
         />
       )}
-      <Button label="Cancel" variant="tint" onPress={dismissSheet} />
+      <Button label="Cancel" variant="tint" onPress={dismiss} />
     </SheetBody>
   ));
 }

@@ -1,11 +1,10 @@
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Announced } from '@/components/ui/Announced';
 import { Button } from '@/components/ui/Button';
-import { useTallestFooter } from '@/components/ui/footerHeights';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -64,7 +63,7 @@ export function EditorScreen<Values extends FieldValues>({
 }: EditorScreenProps<Values>) {
   const navigation = useStack();
   const { bottom } = useSafeAreaInsets();
-  const footerHeight = useTallestFooter();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen>
       <ScreenHeader title={title} exit="Close" onExit={navigation.goBack} />
@@ -74,7 +73,10 @@ export function EditorScreen<Values extends FieldValues>({
       >
         <View className="gap-3 px-4 pb-6 pt-1">{children}</View>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: bottom }}>
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
         <ScreenFooter>
           {!!editor.failure && (
             <Announced message={editor.failure} className="w-full">

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { MaterialFields } from '@/components/materials/MaterialFields';
 import { MaterialPurchases } from '@/components/purchases/MaterialPurchases';
 import { Button } from '@/components/ui/Button';
-import { inform } from '@/components/ui/sheet/dialogs';
-import { dismissSheet } from '@/components/ui/sheet/sheetStore';
+import { SheetBody } from '@/components/ui/sheet/SheetBody';
+import { ask } from '@/components/ui/sheet/sheetStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { materialForm, materialValues } from '@/planning/input/materialForm';
 import { findFigures } from '@/planning/projectPlan';
@@ -35,27 +35,23 @@ export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialF
       : (id) => navigation.replace('Material', { projectId, materialId: id }),
   });
 
-  function handleOpenPurchase(purchaseId: string) {
-    dismissSheet();
-    navigation.navigate('Purchase', { projectId, purchaseId });
-  }
-
-  const explainBlockedDelete = (material: MaterialEntry) =>
-    inform({
-      title: `${material.name} is in ${formatCount(purchases.length, 'purchase')}`,
-      text: 'Remove its lines there first. Then it can be deleted.',
-      icon: 'warning-outline',
-      tone: 'warning',
-      children: (
+  async function explainBlockedDelete(material: MaterialEntry) {
+    const title = `${material.name} is in ${formatCount(purchases.length, 'purchase')}`;
+    const purchaseId = await ask<string>(title, (open, dismiss) => (
+      <SheetBody
+        title={title}
+        text="Remove its lines there first. Then it can be deleted."
+        icon="warning-outline"
+        tone="warning"
+      >
         <View>
-          <MaterialPurchases
-            material={material}
-            purchases={purchases}
-            onOpen={handleOpenPurchase}
-          />
+          <MaterialPurchases material={material} purchases={purchases} onOpen={open} />
         </View>
-      ),
-    });
+        <Button label="OK" variant="tint" onPress={dismiss} />
+      </SheetBody>
+    ));
+    if (purchaseId) navigation.navigate('Purchase', { projectId, purchaseId });
+  }
 
   const remove = (material: MaterialEntry) =>
     attemptDelete({

@@ -62,7 +62,7 @@ export function FieldBox({
             )}
             <TextInput
               aria-invalid={isFaulty}
-              className={`min-w-11 flex-1 py-2.5 font-regular text-ink outline-none ${icon ? 'min-h-11 text-[0.875rem]' : 'min-h-[46px] text-[1rem]'}`}
+              className={`min-w-11 flex-1 py-2.5 font-regular text-ink outline-none ${icon ? 'min-h-11 text-pill' : 'min-h-11.5 text-field'}`}
               style={TABULAR}
               submitBehavior="submit"
               {...input}

@@ -1,15 +1,9 @@
 import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
-import { Animated, Platform, Pressable, View } from 'react-native';
+import { Animated, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/theme/tokens';
 import { useMotionDuration } from '../useMotionDuration';
-import { dismissSheet, useSheetStore, type Sheet } from './sheetStore';
-
-const useNativeDriver = Platform.select({ native: true, default: false });
-
-function dismissUnlessLocked() {
-  if (!useSheetStore.getState().sheet?.isLocked) dismissSheet();
-}
+import { clearSheets, useShownSheet, type Sheet } from './sheetStore';
 
 function SheetView({ sheet, duration }: { sheet: Sheet; duration: number }) {
   const { top, bottom } = useSafeAreaInsets();
@@ -17,7 +11,7 @@ function SheetView({ sheet, duration }: { sheet: Sheet; duration: number }) {
   const [rise] = useState(() => new Animated.Value(48));
 
   useEffect(() => {
-    Animated.timing(rise, { toValue: 0, duration, useNativeDriver }).start();
+    Animated.timing(rise, { toValue: 0, duration, useNativeDriver: true }).start();
   }, [rise, duration]);
 
   useEffect(() => {
@@ -32,8 +26,8 @@ function SheetView({ sheet, duration }: { sheet: Sheet; duration: number }) {
       <Pressable
         role="button"
         aria-label="Close"
-        disabled={sheet.isLocked}
-        onPress={dismissSheet}
+        disabled={!sheet.dismiss}
+        onPress={sheet.dismiss}
         className="absolute inset-0 bg-scrim"
       />
       <Animated.View
@@ -50,7 +44,7 @@ function SheetView({ sheet, duration }: { sheet: Sheet; duration: number }) {
           aria-label={sheet.label}
           aria-modal
           tabIndex={-1}
-          onAccessibilityEscape={dismissUnlessLocked}
+          onAccessibilityEscape={sheet.dismiss}
           className="shrink rounded-t-sheet bg-card pt-2 outline-none"
           style={{ paddingBottom: bottom }}
         >
@@ -67,10 +61,11 @@ interface SheetHostProps extends PropsWithChildren {
 
 /** Draws sheets in the tree. In a native modal, a picker opened as it closes can hang iOS. */
 export function SheetHost({ onBackKey, children }: SheetHostProps) {
-  const sheet = useSheetStore((state) => state.sheet);
+  const sheet = useShownSheet();
   const duration = useMotionDuration();
   const isOpen = sheet !== null;
-  useEffect(() => (isOpen ? onBackKey(dismissUnlessLocked) : undefined), [isOpen, onBackKey]);
+  useEffect(() => (sheet ? onBackKey(() => sheet.dismiss?.()) : undefined), [sheet, onBackKey]);
+  useEffect(() => clearSheets, []);
   return (
     <>
       <View aria-hidden={isOpen} inert={isOpen} className="flex-1">

@@ -1,6 +1,6 @@
 import { Button } from '../Button';
 import { SheetBody, type SheetBodyProps } from './SheetBody';
-import { ask, dismissSheet } from './sheetStore';
+import { ask } from './sheetStore';
 
 interface Question extends SheetBodyProps {
   /** The label of the button that says yes. */
@@ -8,7 +8,7 @@ interface Question extends SheetBodyProps {
 }
 
 export async function confirm({ action, children, ...body }: Question): Promise<boolean> {
-  const answer = await ask<true>(body.title, (answer) => (
+  const answer = await ask<true>(body.title, (answer, dismiss) => (
     <SheetBody {...body}>
       {children}
       <Button
@@ -16,7 +16,7 @@ export async function confirm({ action, children, ...body }: Question): Promise<
         variant={body.tone === 'danger' ? 'danger' : 'solid'}
         onPress={() => answer(true)}
       />
-      <Button label="Cancel" variant="tint" onPress={dismissSheet} />
+      <Button label="Cancel" variant="tint" onPress={dismiss} />
     </SheetBody>
   ));
   return answer ?? false;
@@ -24,10 +24,10 @@ export async function confirm({ action, children, ...body }: Question): Promise<
 
 /** Tells the user something, and resolves once they have closed it. */
 export async function inform({ children, ...body }: SheetBodyProps): Promise<void> {
-  await ask(body.title, () => (
+  await ask(body.title, (_, dismiss) => (
     <SheetBody {...body}>
       {children}
-      <Button label="OK" variant="tint" onPress={dismissSheet} />
+      <Button label="OK" variant="tint" onPress={dismiss} />
     </SheetBody>
   ));
 }

@@ -1,7 +1,7 @@
 import { FlatList, Pressable, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Caption, Text } from '../Text';
-import { closeSheet, openSheet } from './sheetStore';
+import { ask } from './sheetStore';
 
 export interface MenuItem {
   label: string;
@@ -13,15 +13,11 @@ export interface MenuItem {
 
 function MenuRow({ label, icon, detail, isDestructive, onPress }: MenuItem) {
   const color = isDestructive ? 'danger' : 'ink';
-  function handlePress() {
-    closeSheet();
-    onPress();
-  }
   return (
     <Pressable
       role="button"
-      onPress={handlePress}
-      className={`min-h-[52px] flex-row items-center gap-3.5 border-divider py-2 active:opacity-60 ${isDestructive ? 'border-t' : ''}`}
+      onPress={() => onPress()}
+      className={`min-h-13 flex-row items-center gap-3.5 border-divider py-2 active:opacity-60 ${isDestructive ? 'border-t' : ''}`}
     >
       <Icon name={icon} size={22} color={color} />
       <View className="flex-1">
@@ -36,21 +32,18 @@ function MenuRow({ label, icon, detail, isDestructive, onPress }: MenuItem) {
 
 /** Items that are `false` do not apply, and are left out. */
 export function showMenu(title: string, items: readonly (MenuItem | false)[]): void {
-  openSheet({
-    label: title,
-    content: (
-      <FlatList
-        data={items.filter((item) => item !== false)}
-        renderItem={({ item }) => <MenuRow {...item} />}
-        initialNumToRender={16}
-        className="grow-0"
-        contentContainerClassName="px-5 pb-4"
-        ListHeaderComponent={
-          <Caption role="heading" weight="semibold" className="py-2">
-            {title}
-          </Caption>
-        }
-      />
-    ),
-  });
+  void ask<MenuItem>(title, (choose) => (
+    <FlatList
+      data={items.filter((item) => item !== false)}
+      renderItem={({ item }) => <MenuRow {...item} onPress={() => choose(item)} />}
+      initialNumToRender={16}
+      className="grow-0"
+      contentContainerClassName="px-5 pb-4"
+      ListHeaderComponent={
+        <Caption role="heading" weight="semibold" className="py-2">
+          {title}
+        </Caption>
+      }
+    />
+  )).then((chosen) => chosen?.onPress());
 }

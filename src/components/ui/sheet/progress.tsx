@@ -3,14 +3,13 @@ import { Button } from '../Button';
 import { Meter } from '../Meter';
 import { Spinner } from '../Spinner';
 import { SheetBody } from './SheetBody';
-import { openSheet } from './sheetStore';
+import { showWork } from './sheetStore';
 
 /** Shows how far work has come, from 0 to 1. Call it again to move it on. */
 export function showProgress(title: string, share: number, onCancel: () => void): void {
   const percent = Math.floor(share * 100);
-  openSheet({
+  showWork({
     label: title,
-    isLocked: true,
     content: (
       <SheetBody title={title} subtitle={`${percent}%`} icon="hourglass-outline">
         <View
@@ -31,9 +30,8 @@ export function showProgress(title: string, share: number, onCancel: () => void)
 
 /** For work that cannot be measured or stopped. */
 export function showBusy(title: string): void {
-  openSheet({
+  showWork({
     label: title,
-    isLocked: true,
     content: (
       <SheetBody title={title} subtitle="This takes a moment" icon="hourglass-outline">
         <View className="py-8">
@@ -43,3 +41,5 @@ export function showBusy(title: string): void {
     ),
   });
 }
+
+export const hideProgress = (): void => showWork(null);

@@ -6,38 +6,42 @@ export interface Sheet {
   /** What a screen reader calls the sheet. */
   label: string;
   content: ReactElement;
-  /** Called when the user closes it without choosing anything. */
-  onDismiss?: () => void;
-  /** Work is under way, so neither the back key nor a tap outside closes it. */
-  isLocked?: boolean;
+  /** Closes it with nothing chosen. Work that is under way has none, and cannot be closed. */
+  dismiss?: () => void;
 }
 
-/** There is one sheet at a time, drawn by `SheetHost` over every screen. */
-export const useSheetStore = create<{ sheet: Sheet | null }>(() => ({ sheet: null }));
-
-export const closeSheet = (): void => useSheetStore.setState({ sheet: null });
-
-export function dismissSheet(): void {
-  const { sheet } = useSheetStore.getState();
-  closeSheet();
-  sheet?.onDismiss?.();
+interface Sheets {
+  /** Each waits until the user has answered those before it. */
+  questions: Sheet[];
+  /** Shows while no question does. */
+  work: Sheet | null;
 }
 
-export function openSheet(sheet: Sheet): void {
-  dismissSheet();
-  Keyboard.dismiss();
-  useSheetStore.setState({ sheet });
-}
+const useSheets = create<Sheets>(() => ({ questions: [], work: null }));
+
+/** The one sheet that `SheetHost` draws over every screen. */
+export const useShownSheet = (): Sheet | null =>
+  useSheets(({ questions, work }) => questions[0] ?? work);
+
+export const showWork = (work: Sheet | null): void => useSheets.setState({ work });
+
+/** Leaves every question unanswered, as the screens that asked them are gone. */
+export const clearSheets = (): void => useSheets.setState(useSheets.getInitialState());
 
 /** Opens a sheet, and resolves to the answer given in it, or to null when it is dismissed. */
 export const ask = <Answer>(
   label: string,
-  render: (answer: (value: Answer) => void) => ReactElement,
+  render: (answer: (value: Answer) => void, dismiss: () => void) => ReactElement,
 ): Promise<Answer | null> =>
   new Promise((resolve) => {
-    const content = render((value) => {
-      closeSheet();
+    function answer(value: Answer | null) {
+      useSheets.setState(({ questions }) => ({
+        questions: questions.filter((other) => other !== sheet),
+      }));
       resolve(value);
-    });
-    openSheet({ label, content, onDismiss: () => resolve(null) });
+    }
+    const dismiss = () => answer(null);
+    const sheet = { label, content: render(answer, dismiss), dismiss };
+    Keyboard.dismiss();
+    useSheets.setState(({ questions }) => ({ questions: [...questions, sheet] }));
   });
