@@ -13,8 +13,9 @@ const PAUSE_MS = 700;
 
 export function useNumberField<Values extends FieldValues>(props: NumberInputProps<Values>) {
   const { rule } = props;
-  const { text, setText, input, isFocused, isLeft, fault } = useField(props);
-  const { value, choices } = readNumber(text, rule);
+  const { text, setText, input, isFocused, isLeft } = useField(props);
+  const { value, choices, fault } = readNumber(text, rule);
+  const isLeftOut = rule.isOptional && text.trim() === '';
 
   const [pausedAt, setPausedAt] = useState<string>();
   const isAmbiguous = choices !== undefined;
@@ -25,7 +26,9 @@ export function useNumberField<Values extends FieldValues>(props: NumberInputPro
   }, [text, isAmbiguous]);
 
   const isShown =
-    fault !== undefined && (isLeft || pausedAt === text || !canBecomeValid(text, rule));
+    fault !== undefined &&
+    !isLeftOut &&
+    (isLeft || pausedAt === text || !canBecomeValid(text, rule));
   return {
     value,
     setText,
