@@ -4,7 +4,11 @@ import type { PhotoSource } from '@/device/photos';
 import { Refusal } from '@/planning/Refusal';
 import { switches } from '../switches';
 
-const source = createExpoPhotoSource((uri) => URL.revokeObjectURL(uri));
+const source = createExpoPhotoSource({
+  read: async (uri) => (await fetch(uri)).arrayBuffer(),
+  write: (name, bytes) => URL.createObjectURL(new File([bytes], name)),
+  discard: (uri) => URL.revokeObjectURL(uri),
+});
 
 /** The phone's picker and manipulator. `?camera=denied` and `?library=denied` play a refusal. */
 export const browserPhotoSource: PhotoSource = {

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as picker from 'expo-image-picker';
 import { createExpoPhotoSource } from '@/device/expo/photos';
@@ -5,16 +6,20 @@ import { createExpoPhotoSource } from '@/device/expo/photos';
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 const discard = jest.fn();
-const source = createExpoPhotoSource(discard);
+const read = jest.fn();
+const write = jest.fn();
+const source = createExpoPhotoSource({ discard, read, write });
+const fixture = (name) => new Uint8Array(readFileSync(`test/fixtures/photos/${name}`)).buffer;
 const PICKED = { canceled: false, assets: [{ uri: 'file:///a.heic', width: 0, height: 0 }] };
 const coded = (code) => Object.assign(new Error(code), { code });
 
 beforeEach(() => {
   jest.resetAllMocks();
+  read.mockResolvedValue(fixture('small.png'));
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
 });
 
@@ -77,7 +82,7 @@ function manipulate(size, saveError?) {
       const saveAsync = async ({ format }) =>
         saveError
           ? Promise.reject(saveError)
-          : { ...rendered, uri: 'file:///out.jpg', base64: format };
+          : { ...rendered, uri: `out.${format}`, base64: format };
       return native({ ...rendered, saveAsync });
     },
   });
@@ -93,7 +98,21 @@ test.each([
 ])('%d × %d is stored as a JPEG of %d × %d', async (fromWidth, fromHeight, width, height) => {
   const alive = manipulate({ width: fromWidth, height: fromHeight });
   expect(await source.prepare('file:///a.heic', 2048)).toEqual({ base64: 'jpeg', width, height });
-  expect([alive.size, discard.mock.calls]).toEqual([0, [['file:///out.jpg']]]);
+  expect([alive.size, discard.mock.calls]).toEqual([0, [['out.png'], ['out.jpeg']]]);
+  expect(write).not.toHaveBeenCalled();
+});
+
+test('a transparent photo is laid on white before it becomes a JPEG', async () => {
+  manipulate({ width: 300, height: 200 });
+  read.mockResolvedValue(fixture('transparent-receipt.png'));
+  write.mockReturnValue('flat.bmp');
+  await source.prepare('file:///receipt.png', 2048);
+
+  const pixels = write.mock.calls[0][1].subarray(54);
+  expect(pixels.filter((byte) => byte === 255).length / pixels.length).toBeGreaterThan(0.9);
+  expect(pixels.includes(0)).toBe(true);
+  expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith('flat.bmp');
+  expect(discard).toHaveBeenCalledWith('flat.bmp');
 });
 
 test('a file that is no photo and a full disk are told apart, and free their memory', async () => {

@@ -1,10 +1,12 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { Files, Folder } from '../files';
+import { expoCrypto } from './crypto';
+import type { TemporaryFiles } from './preparePhoto';
 
 /** Writing blocks the app, so it goes in pieces of this many bytes. */
 const WRITE_PIECE = 1 << 20;
 
-export function removeFile(file: File): void {
+function removeFile(file: File): void {
   if (file.exists) file.delete();
 }
 
@@ -67,4 +69,15 @@ export const expoFiles: Files = {
   drafts: folder(() => new Directory(Paths.document, 'drafts')),
   cache: folder(cacheDirectory),
   freeSpace: async () => Paths.availableDiskSpace,
+};
+
+export const expoTemporaryFiles: TemporaryFiles = {
+  read: (uri) => new File(uri).arrayBuffer(),
+  write(name, bytes) {
+    // Android's image loader may cache by address, so none is used twice.
+    const file = new File(Paths.cache, `${expoCrypto.newId()}-${name}`);
+    file.write(bytes);
+    return file.uri;
+  },
+  discard: (uri) => removeFile(new File(uri)),
 };

@@ -1,11 +1,10 @@
-import { File } from 'expo-file-system';
 import { selectionAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { BackHandler } from 'react-native';
 import type { Device } from '../device';
 import { expoBackupPicker } from './backupPicker';
 import { expoCrypto } from './crypto';
-import { expoFiles, removeFile } from './files';
+import { expoFiles, expoTemporaryFiles } from './files';
 import { expoPages } from './pages';
 import { createExpoPhotoSource } from './photos';
 import { connectExpoSqlite } from './sqlite';
@@ -14,7 +13,7 @@ export const expoDevice: Device = {
   connectDatabase: connectExpoSqlite,
   crypto: expoCrypto,
   files: expoFiles,
-  photoSource: createExpoPhotoSource((uri) => removeFile(new File(uri))),
+  photoSource: createExpoPhotoSource(expoTemporaryFiles),
   backupPicker: expoBackupPicker,
   pages: expoPages,
   regionCurrency: () => getLocales()[0].currencyCode,

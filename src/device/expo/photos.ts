@@ -1,4 +1,3 @@
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -9,6 +8,7 @@ import {
 import { Linking } from 'react-native';
 import type { PhotoSource } from '../photos';
 import { hasCode } from './errorCode';
+import { preparePhoto, type TemporaryFiles } from './preparePhoto';
 
 const picksIn = ({ assets }: ImagePickerResult) => assets?.map(({ uri }) => uri) ?? [];
 
@@ -27,9 +27,9 @@ const launch: PhotoSource['pick'] = async (origin, limit) => {
   return granted ? picksIn(await launchCameraAsync({ mediaTypes: 'images' })) : 'denied';
 };
 
-/** @param discard Deletes a temporary file that the picker or the manipulator has made. */
-export const createExpoPhotoSource = (discard: (uri: string) => void): PhotoSource => ({
-  discard,
+export const createExpoPhotoSource = (files: TemporaryFiles): PhotoSource => ({
+  discard: files.discard,
+  prepare: (pick, longestSide) => preparePhoto(pick, longestSide, files),
   openSettings: () => Linking.openSettings(),
 
   pick: (origin, limit) =>
@@ -43,32 +43,5 @@ export const createExpoPhotoSource = (discard: (uri: string) => void): PhotoSour
   async recoverPicks() {
     const result = await getPendingResultAsync();
     return result && 'assets' in result ? picksIn(result) : [];
-  },
-
-  // Encoding afresh turns HEIC into JPEG, applies the orientation and drops the location.
-  async prepare(pick, longestSide) {
-    const context = ImageManipulator.manipulate(pick);
-    // The picker's own width and height may ignore the orientation, so the photo is measured here.
-    const upright = await context.renderAsync().catch(() => null);
-    let shrunk: ImageRef | undefined;
-    try {
-      if (!upright) return null;
-      const scale = longestSide / Math.max(upright.width, upright.height);
-      if (scale < 1) {
-        const fit = (side: number) => Math.max(1, Math.round(side * scale));
-        shrunk = await context
-          .resize({ width: fit(upright.width), height: fit(upright.height) })
-          .renderAsync();
-      }
-      const { uri, base64, width, height } = await (shrunk ?? upright).saveAsync({
-        format: SaveFormat.JPEG,
-        compress: 0.8,
-        base64: true,
-      });
-      discard(uri);
-      return base64 ? { base64, width, height } : null;
-    } finally {
-      for (const native of [shrunk, upright, context]) native?.release();
-    }
   },
 });
