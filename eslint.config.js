@@ -62,6 +62,8 @@ const ITERATOR_HELPER =
   'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]' +
   '[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]';
 
+const onSharedPressable = { message: 'Build it on ui/Pressable, so that a double tap acts once.' };
+
 const BANNED_IMPORTS = [
   ...['react-native-calendars', '@expo/vector-icons', '@expo-google-fonts/inter'].map((name) => ({
     name,
@@ -69,6 +71,22 @@ const BANNED_IMPORTS = [
     message: 'Import the one part by its own path: the index ships all of them.',
   })),
   { name: 'react-native', importNames: ['Alert', 'Modal'], message: 'Use a sheet.' },
+  ...['react-native', 'react-native-gesture-handler'].map((name) => ({
+    name,
+    importNames: [
+      'Pressable',
+      'Button',
+      'BaseButton',
+      'RectButton',
+      'BorderlessButton',
+      'Switch',
+      'TouchableOpacity',
+      'TouchableHighlight',
+      'TouchableNativeFeedback',
+      'TouchableWithoutFeedback',
+    ],
+    ...onSharedPressable,
+  })),
 ];
 
 module.exports = defineConfig([
@@ -101,6 +119,11 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: ITERATOR_HELPER, ...notInHermes },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(Text|NativeText|Caption|View)$/] > JSXAttribute[name.name=/^on(Press|Click|TouchEnd)/]',
+          ...onSharedPressable,
+        },
         {
           selector: 'Literal[value="narrowSymbol"], Property[key.name="signDisplay"]',
           ...notInHermes,

@@ -1,14 +1,16 @@
+import countryToCurrency from 'country-to-currency';
 import type { Device } from '@/device/device';
 import { expoCrypto } from '@/device/expo/crypto';
 import { connectExpoSqlite } from '@/device/expo/sqlite';
 import { browserBackupPicker } from './standIns/backupPicker';
 import { claimDatabase } from './standIns/claimDatabase';
-import { onEscapeKey } from './standIns/escapeKey';
 import { browserFiles } from './standIns/files';
+import { onEscapeKey } from './standIns/keyboard';
 import { browserPages } from './standIns/pages';
 import { browserPhotoSource } from './standIns/photoSource';
-import { regionCurrency } from './standIns/region';
 import { switches } from './switches';
+
+const CURRENCIES: Record<string, string> = countryToCurrency;
 
 /** The phone's own implementations where they work in a browser, and stand-ins for the rest. */
 export const browserDevice: Device = {
@@ -26,7 +28,9 @@ export const browserDevice: Device = {
   photoSource: browserPhotoSource,
   backupPicker: browserBackupPicker,
   pages: browserPages,
-  regionCurrency,
+  // A browser knows its region but, unlike a phone, not that region's currency.
+  regionCurrency: () =>
+    CURRENCIES[new Intl.Locale(navigator.language).maximize().region ?? ''] ?? null,
   playHaptic: () => undefined,
   onBackKey: onEscapeKey,
 };

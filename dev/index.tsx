@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 import { browserDevice } from './browserDevice';
-import { persistTaps } from './standIns/persistTaps';
+import { playPhoneKeyboard } from './standIns/keyboard';
 
-persistTaps();
+playPhoneKeyboard();
 registerRootComponent(() => <App device={browserDevice} />);

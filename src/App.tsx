@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetHost } from './components/ui/sheet/SheetHost';
+import { clearSheets } from './components/ui/sheet/sheetStore';
 import { Spinner } from './components/ui/Spinner';
 import { ToastHost } from './components/ui/toast';
 import type { Device } from './device/device';
@@ -33,15 +34,11 @@ function Crashed({ error, resetErrorBoundary }: FallbackProps) {
 
 interface StageProps extends AppProps {
   startup: Startup;
-  /** After a crash the app starts from the list, and not again in the form of a draft. */
-  hasCrashed: boolean;
 }
 
-function Stage({ device, startup, hasCrashed }: StageProps) {
+function Stage({ device, startup }: StageProps) {
   const [hasContinued, setHasContinued] = useState(false);
-  const draft = startup.status === 'ready' && !hasCrashed ? startup.runtime.draft : null;
-
-  if (!hasContinued && !draft) {
+  if (!hasContinued) {
     return <WelcomeScreen pages={device.pages} onContinue={() => setHasContinued(true)} />;
   }
   if (startup.status === 'starting') {
@@ -62,14 +59,13 @@ function Stage({ device, startup, hasCrashed }: StageProps) {
   }
   return (
     <RuntimeContext value={startup.runtime}>
-      <Navigator initialState={draft ? { routes: draft.routes } : undefined} />
+      <Navigator />
     </RuntimeContext>
   );
 }
 
 export function App({ device }: AppProps) {
   const startup = useStartup(device);
-  const [hasCrashed, setHasCrashed] = useState(false);
   const hasFonts = useAppFonts();
   useEffect(() => {
     if (hasFonts) hideSplash();
@@ -82,8 +78,8 @@ export function App({ device }: AppProps) {
         <View className="flex-1 overflow-hidden bg-page">
           <ToastHost>
             <SheetHost onBackKey={device.onBackKey}>
-              <ErrorBoundary FallbackComponent={Crashed} onReset={() => setHasCrashed(true)}>
-                {hasFonts && <Stage device={device} startup={startup} hasCrashed={hasCrashed} />}
+              <ErrorBoundary FallbackComponent={Crashed} onError={clearSheets}>
+                {hasFonts && <Stage device={device} startup={startup} />}
               </ErrorBoundary>
             </SheetHost>
           </ToastHost>

@@ -1,9 +1,4 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  type InitialState,
-  type Theme,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMotionDuration } from './components/ui/useMotionDuration';
 import type { Routes } from './navigation/routes';
@@ -38,13 +33,13 @@ const themeOf = (palette: Palette): Theme => ({
 });
 
 /** `getComponent` leaves a screen's code unloaded until it first opens. */
-export function Navigator({ initialState }: { initialState: InitialState | undefined }) {
+export function Navigator() {
   const palette = usePalette();
   const animation = useMotionDuration() > 0 ? 'default' : 'none';
   return (
     <NavigationContainer
       theme={themeOf(palette)}
-      initialState={initialState}
+
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>

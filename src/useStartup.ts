@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import type { Device } from './device/device';
 import { startRuntime, type Runtime } from './store/runtime';
 
@@ -27,7 +28,12 @@ export function useStartup(device: Device): Startup {
   useEffect(() => {
     if (!runtime) return;
     const timer = setTimeout(runtime.tidy, TIDY_AFTER_MS);
-    return () => clearTimeout(timer);
+    // Timers stop in the background, where the system may end the app.
+    const leaving = AppState.addEventListener('change', runtime.drafts.flush);
+    return () => {
+      clearTimeout(timer);
+      leaving.remove();
+    };
   }, [runtime]);
 
   return startup;

@@ -3,27 +3,25 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { MaterialValues } from '@/planning/input/materialForm';
-import type { PurchaseValues } from '@/planning/input/purchaseForm';
+import type { PhotoOwner } from '@/planning/records';
 
-/** Set on the screen that was adding a photo when Android ended the app. */
-type Resumable<Values> = { resumed?: { values?: Values } };
-
-/** A form with no id for its record makes a new one. */
+/** A form with no id, or with one that is not saved yet, makes a new record. */
 export type Routes = {
   Projects: undefined;
   ProjectForm: { projectId?: string };
   Project: { projectId: string };
-  MaterialForm: { projectId: string; materialId?: string } & Resumable<MaterialValues>;
-  Material: { projectId: string; materialId: string } & Resumable<never>;
+  MaterialForm: { projectId: string; materialId?: string };
+  Material: { projectId: string; materialId: string };
   QuoteForm: { projectId: string; materialId: string; quoteId?: string };
   Calculation: { projectId: string; materialId: string; quoteId: string };
   Purchases: { projectId: string };
-  Purchase: { projectId: string; purchaseId?: string } & Resumable<PurchaseValues>;
-  Viewer: { index: number };
+  Purchase: { projectId: string; purchaseId?: string };
+  Viewer: { owner: PhotoOwner; index: number };
   Backup: undefined;
   Privacy: undefined;
 };
+
+export type AnyRoute = { [Name in keyof Routes]: [Name, Routes[Name]] }[keyof Routes];
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

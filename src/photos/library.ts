@@ -13,27 +13,23 @@ export interface PhotoLibrary {
   readIntact(fileName: string): Promise<string | null>;
   /** An address for an image view, or null when the file is missing. */
   locate(fileName: string): Promise<string | null>;
-  /** Keeps the files of an open form. Returns the function that lets them go. */
-  hold(fileNames: () => readonly string[]): () => void;
   /** Runs the work with no sweep under way, and sweeps after it. */
   withoutSweep<T>(work: () => Promise<T>): Promise<T>;
   /** Deletes every file that nothing holds. No other code deletes a photo. It never rejects. */
   sweep(): Promise<void>;
 }
 
-/** @param readKeptNames The file names that stored data holds: image rows, the snapshot, a draft. */
+/** @param readKeptNames The file names that stored data holds: photo rows, the snapshot, the draft. */
 export function createPhotoLibrary(
   folder: Folder,
   crypto: Crypto,
   readKeptNames: () => Promise<readonly string[]>,
 ): PhotoLibrary {
-  const holders = new Set<() => readonly string[]>();
   let pauses = 0;
   let sweeping = Promise.resolve();
 
   const nameByContent = async (name: string) =>
     photoFileName(await crypto.sha256(await folder.readBytes(name)));
-  const heldNames = () => [...holders].flatMap((fileNames) => fileNames());
 
   async function isIntact(fileName: string) {
     return (await folder.size(fileName)) !== null && (await nameByContent(fileName)) === fileName;
@@ -43,8 +39,7 @@ export function createPhotoLibrary(
     if (pauses > 0) return;
     const names = await folder.list();
     if (names.length === 0) return;
-    // Forms are asked before and after the read, as one may save and close while it runs.
-    const kept = new Set([...heldNames(), ...(await readKeptNames()), ...heldNames()]);
+    const kept = new Set(await readKeptNames());
     for (const name of names) {
       if (pauses > 0) return;
       if (!kept.has(name)) await folder.remove(name);
@@ -75,13 +70,6 @@ export function createPhotoLibrary(
         await folder.rename(temporary, fileName);
       }
       return fileName;
-    },
-    hold(fileNames) {
-      holders.add(fileNames);
-      return () => {
-        holders.delete(fileNames);
-        void sweep();
-      };
     },
     async withoutSweep(work) {
       pauses += 1;

@@ -8,16 +8,13 @@ export type Purchase = output<typeof schemas.purchaseRecord>;
 export type Line = output<typeof schemas.lineRecord>;
 export type PhotoRecord = output<typeof schemas.photoRecord>;
 export type Photo = output<typeof schemas.photo>;
-export type PhotoOwner = Pick<PhotoRecord, 'ownerType' | 'ownerId'>;
+export type PhotoOwner = output<typeof schemas.photoOwner>;
 
 export type ProjectInput = output<typeof schemas.projectFields>;
-export type MaterialInput = output<typeof schemas.materialFields> & { photos: Photo[] };
+export type MaterialInput = output<typeof schemas.materialFields>;
 export type QuoteInput = output<typeof schemas.quoteFields>;
 export type LineInput = output<typeof schemas.lineFields>;
-export type PurchaseInput = output<typeof schemas.purchaseFields> & {
-  lines: LineInput[];
-  photos: Photo[];
-};
+export type PurchaseInput = output<typeof schemas.purchaseInput>;
 
 /** Records of every kind, each list in order of entry. */
 export interface Records {

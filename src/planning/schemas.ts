@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { decimal } from './decimal';
 import { STATUSES } from './lifecycle';
-import { MAX_LENGTH, MAX_PHOTOS } from './limits';
+import { MAX_LENGTH } from './limits';
 import { faultIn, MONEY, PACKS, QUANTITY, WASTE, type NumberRule } from './numberRules';
 import { Refusal } from './Refusal';
 
@@ -103,17 +103,15 @@ export const photoRecord = z.object({
   createdAt: instant,
 });
 
-/** An image apart from its owner, as a form holds it before the first save. */
+/** A photo apart from its owner, as a form holds it before the first save. */
 export const photo = z.omit(photoRecord, { ownerType: true, ownerId: true });
-export const photoList = z
-  .array(photo)
-  .check(z.maxLength(MAX_PHOTOS, `Keep at most ${MAX_PHOTOS} photos`));
 
-export const materialInput = z.extend(materialFields, { photos: photoList });
-export const purchaseInput = z.extend(purchaseFields, {
-  lines: z.array(lineFields),
-  photos: photoList,
+/** A material or a purchase, saved or not. */
+export const photoOwner = z.extend(z.pick(photoRecord, { ownerType: true, ownerId: true }), {
+  projectId: id,
 });
+
+export const purchaseInput = z.extend(purchaseFields, { lines: z.array(lineFields) });
 
 /** The value as the schema reads it. Refuses with the first fault. */
 export function checked<Schema extends z.ZodMiniType>(

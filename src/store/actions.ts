@@ -1,13 +1,13 @@
 import type { Database, Reader, Transaction } from '@/db/database';
-import { changeMaterialPhotos, deleteMaterial, saveMaterial } from '@/db/services/materials';
+import { deleteMaterial, saveMaterial } from '@/db/services/materials';
+import { addPhotos, deletePhoto, isOwnerSaved } from '@/db/services/photos';
 import {
   changeProjectStatus,
   copyProject,
-  createProject,
   deleteProject,
   readProjectEntry,
   readProjects,
-  updateProject,
+  saveProject,
 } from '@/db/services/projects';
 import { deletePurchase, savePurchase } from '@/db/services/purchases';
 import { deleteQuote, saveQuote, selectQuote } from '@/db/services/quotes';
@@ -16,11 +16,13 @@ import type {
   Material,
   MaterialInput,
   Photo,
+  PhotoOwner,
   ProjectInput,
   Purchase,
   PurchaseInput,
   QuoteInput,
 } from '@/planning/records';
+import type { Drafts } from './drafts';
 import { afterReload, type ProjectStore } from './projectStore';
 
 export type Actions = ReturnType<typeof createActions>;
@@ -30,7 +32,12 @@ export type Actions = ReturnType<typeof createActions>;
  *
  * @param sweep Called after each delete that may leave a photo file unused.
  */
-export function createActions(database: Database, store: ProjectStore, sweep: () => void) {
+export function createActions(
+  database: Database,
+  store: ProjectStore,
+  drafts: Drafts,
+  sweep: () => void,
+) {
   const reload = (reader: Reader, projectId: string) =>
     Promise.all([readProjects(reader), readProjectEntry(reader, projectId)]);
 
@@ -44,15 +51,31 @@ export function createActions(database: Database, store: ProjectStore, sweep: ()
     return result;
   }
 
+  /** A form holds its record's photos until the first save, which takes them over. */
+  const takeOverPhotos = (tx: Transaction, owner: PhotoOwner) =>
+    addPhotos(tx, owner, drafts.draftOf(owner.ownerId)?.photos ?? []);
+
+  /** Whether the owner is saved is settled inside the transaction, so no save can come between. */
+  const changePhotos = (
+    owner: PhotoOwner,
+    whenSaved: (tx: Transaction) => Promise<void>,
+    whenDrafted: (photos: Photo[]) => Photo[],
+  ) =>
+    change(owner.projectId, async (tx) =>
+      (await isOwnerSaved(tx, owner))
+        ? whenSaved(tx)
+        : drafts.changePhotos(owner.ownerId, whenDrafted),
+    );
+
+  // Each save resolves to its record's id.
   return {
     async loadProject(id: string) {
       if (store.getState().plans.has(id)) return;
       const entry = await database.read((reader) => readProjectEntry(reader, id));
       store.setState((state) => afterReload(state, state.projects, entry));
     },
-    async saveProject(input: ProjectInput, savedId?: string) {
-      const id = savedId ?? database.newId();
-      await change(id, (tx) => (savedId ? updateProject : createProject)(tx, id, input));
+    async saveProject(input: ProjectInput, id = database.newId()) {
+      await change(id, (tx) => saveProject(tx, id, input));
       return id;
     },
     async copyProject(id: string) {
@@ -64,23 +87,44 @@ export function createActions(database: Database, store: ProjectStore, sweep: ()
       change(id, (tx) => changeProjectStatus(tx, id, transition)),
     deleteProject: (id: string) => change(id, (tx) => deleteProject(tx, id)).finally(sweep),
 
-    saveMaterial: (projectId: string, input: MaterialInput, id?: string) =>
-      change(projectId, (tx) => saveMaterial(tx, projectId, input, id)),
-    changePhotos: ({ projectId, id }: Material, update: (photos: Photo[]) => Photo[]) =>
-      change(projectId, (tx) => changeMaterialPhotos(tx, projectId, id, update)).finally(sweep),
+    saveMaterial: (projectId: string, input: MaterialInput, id = database.newId()) =>
+      change(projectId, async (tx) => {
+        await saveMaterial(tx, projectId, id, input);
+        await takeOverPhotos(tx, { projectId, ownerType: 'material', ownerId: id });
+        return id;
+      }),
     deleteMaterial: ({ projectId, id }: Material) =>
       change(projectId, (tx) => deleteMaterial(tx, projectId, id)).finally(sweep),
 
-    saveQuote: (material: Material, input: QuoteInput, id?: string) =>
-      change(material.projectId, (tx) => saveQuote(tx, material, input, id)),
+    async saveQuote(material: Material, input: QuoteInput, id = database.newId()) {
+      await change(material.projectId, (tx) => saveQuote(tx, material, id, input));
+      return id;
+    },
     selectQuote: (material: Material, id: string | null) =>
       change(material.projectId, (tx) => selectQuote(tx, material, id)),
     deleteQuote: (material: Material, id: string) =>
       change(material.projectId, (tx) => deleteQuote(tx, material, id)),
 
-    savePurchase: (projectId: string, input: PurchaseInput, id?: string) =>
-      change(projectId, (tx) => savePurchase(tx, projectId, input, id)),
+    savePurchase: (projectId: string, input: PurchaseInput, id = database.newId()) =>
+      change(projectId, async (tx) => {
+        await savePurchase(tx, projectId, id, input);
+        await takeOverPhotos(tx, { projectId, ownerType: 'batch', ownerId: id });
+        return id;
+      }),
     deletePurchase: ({ projectId, id }: Purchase) =>
       change(projectId, (tx) => deletePurchase(tx, projectId, id)).finally(sweep),
+
+    addPhoto: (owner: PhotoOwner, photo: Photo) =>
+      changePhotos(
+        owner,
+        (tx) => addPhotos(tx, owner, [photo]),
+        (photos) => [...photos, photo],
+      ),
+    deletePhoto: (owner: PhotoOwner, id: string) =>
+      changePhotos(
+        owner,
+        (tx) => deletePhoto(tx, owner, id),
+        (photos) => photos.filter((photo) => photo.id !== id),
+      ).finally(sweep),
   };
 }

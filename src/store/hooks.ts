@@ -3,7 +3,7 @@ import { createContext, use, useDeferredValue, useEffect, useState } from 'react
 import { useStore } from 'zustand';
 import type { MaterialFigures } from '@/planning/materialFigures';
 import { findFigures, type ProjectPlan } from '@/planning/projectPlan';
-import type { Project } from '@/planning/records';
+import type { Photo, PhotoOwner, Project } from '@/planning/records';
 import type { ProjectState } from './projectStore';
 import type { Runtime } from './runtime';
 
@@ -57,6 +57,28 @@ export function usePlan(projectId: string): ProjectPlan {
   return useLastKnown(useLoadedPlan(projectId));
 }
 
+/** For a form that sets what is typed against the plan, which its own save would count twice. */
+export function usePlanOnOpening(projectId: string): ProjectPlan {
+  const { store } = useRuntime();
+  const [plan] = useState(() => store.getState().plans.get(projectId));
+  return useLastKnown(plan);
+}
+
 export function useMaterialFigures(plan: ProjectPlan, materialId: string): MaterialFigures {
   return useLastKnown(findFigures(plan, materialId));
+}
+
+const NO_PHOTOS: Photo[] = [];
+
+/** Its saved photos or, until its first save, those that its form holds. */
+export function usePhotos({ projectId, ownerType, ownerId }: PhotoOwner): Photo[] {
+  const plan = usePlan(projectId);
+  const drafted = useStore(useRuntime().drafts.state, ({ draft }) =>
+    draft?.id === ownerId && draft.photos.length > 0 ? draft.photos : NO_PHOTOS,
+  );
+  const saved =
+    ownerType === 'material'
+      ? findFigures(plan, ownerId)?.material
+      : plan.purchases.find(({ id }) => id === ownerId);
+  return saved?.photos ?? drafted;
 }

@@ -4,10 +4,11 @@ import { openDatabase } from '@/db/database';
 import { readPhotoFileNames } from '@/db/services/photos';
 import { readProjects } from '@/db/services/projects';
 import type { Device } from '@/device/device';
-import { readDraft, type Draft } from '@/photos/draft';
 import { createPhotoIntake, type PhotoIntake } from '@/photos/intake';
 import { createPhotoLibrary, type PhotoLibrary } from '@/photos/library';
+import { canResume } from '@/planning/drafts';
 import { createActions, type Actions } from './actions';
+import { openDrafts, type Drafts } from './drafts';
 import { createProjectStore, freshState, type ProjectStore } from './projectStore';
 
 /** The running app: what its screens read and call. */
@@ -18,24 +19,28 @@ export interface Runtime {
   library: PhotoLibrary;
   intake: PhotoIntake;
   backups: Backups;
-  /** Where the user was, if Android ended the app while they were picking a photo. */
-  draft: Draft | null;
+  drafts: Drafts;
   /** Deletes the files that an earlier run left behind. */
   tidy(): Promise<unknown>;
 }
 
 export async function startRuntime(device: Device): Promise<Runtime> {
   const { files, crypto } = device;
-  const database = await openDatabase(await device.connectDatabase(), crypto.newId);
+  const sweep = () => void library.sweep();
+  const [database, drafts] = await Promise.all([
+    device.connectDatabase().then((connection) => openDatabase(connection, crypto.newId)),
+    openDrafts(files.drafts, sweep),
+  ]);
   const store = createProjectStore(await database.read(readProjects));
 
   const snapshots = createSnapshots(database, files.snapshots);
-  const library = createPhotoLibrary(files.photos, crypto, async () => [
+  // The draft comes first, as a save may move its photos to the rows meanwhile.
+  const library: PhotoLibrary = createPhotoLibrary(files.photos, crypto, async () => [
+    ...(drafts.state.getState().draft?.photos.map(({ fileName }) => fileName) ?? []),
     ...(await database.read(readPhotoFileNames)),
     ...(await snapshots.fileNames()),
-    ...((await readDraft(files.drafts))?.fileNames ?? []),
   ]);
-  const actions = createActions(database, store, () => void library.sweep());
+  const actions = createActions(database, store, drafts, sweep);
   const backups = createBackups({
     device,
     database,
@@ -44,10 +49,10 @@ export async function startRuntime(device: Device): Promise<Runtime> {
     onRestored: (projects) => store.setState(freshState(projects)),
   });
 
-  async function openDraft() {
-    const draft = await readDraft(files.drafts);
-    if (draft) await actions.loadProject(draft.projectId);
-    return draft;
+  const { draft, picking } = drafts.state.getState();
+  if (draft) {
+    await actions.loadProject(draft.projectId);
+    if (!canResume(draft, store.getState().plans.get(draft.projectId))) await drafts.drop(draft.id);
   }
 
   return {
@@ -55,10 +60,13 @@ export async function startRuntime(device: Device): Promise<Runtime> {
     store,
     actions,
     library,
-    intake: createPhotoIntake(device, library),
+    intake: createPhotoIntake(device, library, {
+      interrupted: picking,
+      setPicking: drafts.setPicking,
+      receive: actions.addPhoto,
+    }),
     backups,
-    // A draft that will not open must not keep the app from starting.
-    draft: await openDraft().catch(() => null),
+    drafts,
     tidy: () => Promise.all([library.sweep(), backups.tidy()]),
   };
 }

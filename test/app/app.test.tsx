@@ -1,4 +1,5 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '@/App';
 import { fakeDevice } from '../fakes/device';
 import { fakePages } from '../fakes/pages';
@@ -58,7 +59,7 @@ test('a failed write keeps the form and says why', async () => {
   expect((await records()).materials[1]).toMatchObject({ name: 'Grout', requiredQty: 4.35 });
 });
 
-test('ended behind the camera, the app comes back on the form with its text and the new photo', async () => {
+test('ended behind the camera, the app offers the form with its text and the new photo', async () => {
   const { device, records } = await openMaterialForm();
   device.photoSource.pick.mockReturnValueOnce(new Promise(() => {}));
   await press('Add photo');
@@ -67,6 +68,7 @@ test('ended behind the camera, the app comes back on the form with its text and 
 
   device.photoSource.picks = ['taken meanwhile'];
   render(<App device={device} />);
+  for (const name of ['Continue', 'Resume']) await press(name);
   await see('Photos · 1 of 10');
   expect(screen.getByLabelText('Required quantity')).toHaveDisplayValue('4,35');
   await press('Save');
@@ -75,7 +77,37 @@ test('ended behind the camera, the app comes back on the form with its text and 
   expect(images).toMatchObject([{ ownerId: materials[1].id }]);
 });
 
-test('Save waits for a photo that is still being prepared', async () => {
+test('a photo that the system dropped behind the camera is reported', async () => {
+  const { device } = await openMaterialForm();
+  device.photoSource.pick.mockReturnValueOnce(new Promise(() => {}));
+  for (const name of ['Add photo', 'Take photo']) await press(name);
+  screen.unmount();
+
+  render(<App device={device} />);
+  await press('Continue');
+  expect(await see('A photo did not come through')).toBeOnTheScreen();
+});
+
+test('a sheet that comes up waits until the open question is answered', async () => {
+  const { device } = await openMaterialForm();
+  let finish;
+  device.photoSource.picks = ['slow'];
+  device.photoSource.prepare.mockReturnValueOnce(new Promise((resolve) => (finish = resolve)));
+  for (const name of ['Add photo', 'Choose from library', 'Close']) await press(name);
+  await act(async () => finish(null));
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  await press('Cancel');
+  expect(await see(/not added/)).toBeOnTheScreen();
+});
+
+test('dragging a form hides the keyboard', async () => {
+  await openMaterialForm();
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  fireEvent(screen.getByTestId('form'), 'scrollBeginDrag');
+  expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
+test('a photo that is still being prepared at Save reaches the saved material', async () => {
   const {
     device: { photoSource },
     records,

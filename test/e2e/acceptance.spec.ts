@@ -139,6 +139,7 @@ test('the core job can be done by keyboard alone', async ({ app, page: { keyboar
   async function typeInto(first, ...texts) {
     await expect(app.field(first)).toBeFocused();
     await keyboard.type(`${texts.join('\n')}\n`, { delay: 30 });
+    await reach(app.button('Save'));
   }
 
   await reach(app.button('New project'));

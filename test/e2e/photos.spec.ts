@@ -103,3 +103,55 @@ test('a missing file shows a placeholder that can be deleted', async ({ app, pag
   await app.tap('Delete', 'Delete');
   await expect(app.role('heading', 'Photos')).toBeVisible();
 });
+
+test('photos being prepared survive an edit of their material, and reach an open viewer', async ({
+  app,
+}) => {
+  test.slow();
+  await openNewMaterial(app);
+  await app.save();
+  await addPhotos(app, Array(8).fill(SIDEWAYS));
+  await app.tap('Edit');
+  await app.save({ Notes: 'Edited meanwhile' });
+  await app.tap('Open photo 1');
+  await expect(app.role('heading', '1 of 8')).toBeVisible({ timeout: 120_000 });
+});
+
+test('a saved purchase’s receipt is deleted at once', async ({ app }) => {
+  await app.launch('?sample');
+  await app.tap(
+    /^Bathroom refit/,
+    /^Purchases/,
+    /^Brindlow DIY/,
+    'Open receipt 1',
+    'Delete',
+    'Delete',
+  );
+  await expect(app.role('heading', 'Receipts')).toBeVisible();
+  await app.tap('Close', /^Brindlow DIY/);
+  await expect(app.role('heading', 'Receipts')).toBeVisible();
+});
+
+test('closing a form asks first while a receipt is being prepared', async ({ app }) => {
+  await app.launch('?sample');
+  await app.tap(/^Bathroom refit/, 'Record purchase', 'Add receipt');
+  await app.choose('Choose from library', SIDEWAYS);
+  await app.tap('Close');
+  await expect(app.sheet).toContainText('Discard your changes?');
+});
+
+test('a transparent receipt is stored black on white', async ({ app, page }) => {
+  await openNewMaterial(app);
+  await addPhotos(app, 'test/fixtures/photos/transparent-receipt.png');
+  const { white, black } = await page.getByAltText('Photo 1').evaluate(async (image) => {
+    await image.decode();
+    const size = [image.naturalWidth, image.naturalHeight];
+    const canvas = new OffscreenCanvas(...size).getContext('2d');
+    canvas.drawImage(image, 0, 0);
+    const reds = canvas.getImageData(0, 0, ...size).data.filter((_, at) => at % 4 === 0);
+    const shareOf = (test) => reds.filter(test).length / reds.length;
+    return { white: shareOf((red) => red > 240), black: shareOf((red) => red < 40) };
+  });
+  expect(white).toBeGreaterThan(0.8);
+  expect(black).toBeGreaterThan(0.002);
+});

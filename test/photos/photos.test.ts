@@ -1,40 +1,36 @@
 import { Buffer } from 'node:buffer';
 import { explain } from '@/device/failures';
-import { readDraft } from '@/photos/draft';
-import { startApp, startWithBathroom } from '../support/app';
+import { ownerOf, startApp, startWithBathroom } from '../support/app';
 import { aPurchase } from '../support/inputs';
 
 const ABC = 'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad.jpg';
 const nextTick = () => new Promise((resolve) => setTimeout(resolve));
 
-/** An open form that takes photos. */
+/** The open form of a new purchase. */
 async function withForm(room = 10) {
   const app = await startWithBathroom();
-  const photos = [];
-  const fileNames = () => photos.map(({ fileName }) => fileName);
-  const recipient = {
-    room,
-    onWaiting: jest.fn(),
-    receive: async (photo) => void photos.push(photo),
-  };
+  const subject = { kind: 'purchase', id: 'new', isNew: true, projectId: app.projectId };
+  app.drafts.keep(subject, { store: 'Yard' });
   function add(picks) {
     app.device.photoSource.picks = picks;
-    const routes = [{ name: 'MaterialForm', params: { resumed: { values: { name: 'Grout' } } } }];
-    return app.intake.add(
-      'camera',
-      { projectId: app.projectId, routes, fileNames: fileNames() },
-      recipient,
-    );
+    return app.intake.add({ owner: ownerOf(subject, 'batch'), room }, 'camera');
   }
-  return { ...app, photos, recipient, add, close: app.library.hold(fileNames) };
+  return {
+    ...app,
+    add,
+    photos: () => app.drafts.draftOf('new').photos,
+    close: () => app.drafts.drop('new'),
+  };
 }
 
 test('a photo is named by its SHA-256, and stored once', async () => {
-  const { add, photos, photoFiles, recipient, device } = await withForm();
+  const { add, photos, photoFiles, intake, device } = await withForm();
+  const waiting = new Set();
+  intake.waiting.subscribe((counts) => waiting.add(counts.new));
   await add(['abc', 'abc']);
-  expect(photos.map(({ fileName }) => fileName)).toEqual([ABC, ABC]);
+  expect(photos().map(({ fileName }) => fileName)).toEqual([ABC, ABC]);
   expect(photoFiles()).toEqual([ABC]);
-  expect(recipient.onWaiting.mock.calls.flat()).toEqual([2, 1, 0]);
+  expect([...waiting]).toEqual([0, 2, 1, undefined]);
   expect(device.photoSource.prepare).toHaveBeenCalledWith('abc', 2048);
 });
 
@@ -43,7 +39,7 @@ test('an open form keeps its photos, and discarding it frees them', async () => 
   await add(['abc']);
   await library.sweep();
   expect(photoFiles()).toEqual([ABC]);
-  close();
+  await close();
   await nextTick();
   expect(photoFiles()).toEqual([]);
 });
@@ -51,14 +47,28 @@ test('an open form keeps its photos, and discarding it frees them', async () => 
 test.each([[[]], ['denied']])('the answer %j changes nothing', async (picks) => {
   const { add, photos, photoFiles, device } = await withForm();
   await add(picks);
-  expect([photos, photoFiles(), await device.files.drafts.list()]).toEqual([[], [], []]);
+  expect([photos(), photoFiles()]).toEqual([[], []]);
+  expect(await (await startApp(device)).intake.recover()).toBeNull();
+});
+
+test('photos that arrive before, during and after the first save all reach the record', async () => {
+  const { add, actions, close, device, projectId, plan, photoFiles } = await withForm();
+  const prepare = device.photoSource.prepare.getMockImplementation();
+  device.photoSource.prepare.mockImplementation((pick) => {
+    if (pick === 'b') void actions.savePurchase(projectId, aPurchase(), 'new').then(close);
+    return prepare(pick);
+  });
+  await add(['a', 'b', 'c', 'd']);
+  await actions.savePurchase(projectId, aPurchase({ store: 'Edited' }), 'new');
+  expect(plan(projectId).purchases[0].photos).toHaveLength(4);
+  expect(photoFiles()).toHaveLength(4);
 });
 
 test('what is no photo or has no room is counted, and every temporary copy goes', async () => {
   const { add, photos, device } = await withForm(2);
   const picks = ['plan.pdf', 'a', 'b', 'c'];
   expect(await add(picks)).toEqual({ unreadable: 1, overLimit: 2 });
-  expect(photos).toHaveLength(1);
+  expect(photos()).toHaveLength(1);
   expect(device.photoSource.discard.mock.calls.flat()).toEqual(picks);
 });
 
@@ -85,12 +95,12 @@ test('storage refuses an eleventh photo', async () => {
 });
 
 test('a copy shares material photos but no receipts, and the last owner takes the file along', async () => {
-  const { actions, add, addPhotos, close, library, photos, photoFiles, plan, projectId, material } =
+  const { actions, add, addPhotos, close, library, photoFiles, plan, projectId, material } =
     await withForm();
   await addPhotos(material, 'abc');
   await add(['receipt']);
-  await actions.savePurchase(projectId, aPurchase({ photos }));
-  close();
+  await actions.savePurchase(projectId, aPurchase(), 'new');
+  await close();
   const [first, second] = [
     await actions.copyProject(projectId),
     await actions.copyProject(projectId),
@@ -120,7 +130,7 @@ test('nothing is swept during other work, or when the holders cannot be read', a
 });
 
 test('when the app is ended behind the camera, the form returns with its text and both photos', async () => {
-  const { add, device, photos, recipient } = await withForm();
+  const { add, device } = await withForm();
   await add(['abc']);
   device.photoSource.pick.mockReturnValueOnce(new Promise(() => {}));
   void add(['taken meanwhile']);
@@ -128,17 +138,11 @@ test('when the app is ended behind the camera, the form returns with its text an
 
   const restarted = await startApp(device);
   await restarted.tidy();
-  expect(restarted.draft.routes[0].params.resumed.values).toEqual({ name: 'Grout' });
+  expect(restarted.drafts.draftOf('new').values).toEqual({ store: 'Yard' });
   expect(restarted.photoFiles()).toEqual([ABC]);
 
-  restarted.library.hold(() => photos.map(({ fileName }) => fileName));
-  await restarted.intake.resume(recipient);
+  await restarted.intake.recover();
+  expect(restarted.drafts.draftOf('new').photos).toHaveLength(2);
   expect(restarted.photoFiles()).toHaveLength(2);
-  expect(await readDraft(device.files.drafts)).toBeNull();
-});
-
-test('a draft that was cut off is passed over', async () => {
-  const { device } = await startWithBathroom();
-  await device.files.drafts.write('form.json', '{"projectId":', 'utf8');
-  expect((await startApp(device)).draft).toBeNull();
+  expect(await restarted.intake.recover()).toBeNull();
 });

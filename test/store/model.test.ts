@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { isActive } from '@/planning/lifecycle';
 import { Refusal } from '@/planning/Refusal';
-import { startApp, startWithBathroom, withoutDate } from '../support/app';
+import { ownerOf, startApp, startWithBathroom, withoutDate } from '../support/app';
 import { money, name, quantity, text, waste } from '../support/arbitraries';
-import { aPurchase, aLine, aMaterial, SEEDED } from '../support/inputs';
+import { aLine, aMaterial, aPurchase, SEEDED } from '../support/inputs';
 
 const project = (step) => ({
   name: step.name,
@@ -24,10 +24,10 @@ const quote = (step) => ({
   packPrice: step.money,
   note: step.note,
 });
-const batch = (step, fields) =>
+const purchase = (step, fields) =>
   aPurchase({ store: step.note, amountPaid: step.money, note: step.note, ...fields });
 
-/** Each gets the app, random values, and a project, material, quote and batch that exist, where any do. */
+/** Each gets the app, random values, and a project, material, quote and purchase that exist, where any do. */
 const OPERATIONS = {
   addProject: ({ actions }, step) => actions.saveProject(project(step)),
   editProject: ({ actions }, step, { p }) => p && actions.saveProject(project(step), p.id),
@@ -40,7 +40,7 @@ const OPERATIONS = {
     m && actions.saveMaterial(m.projectId, material(step), m.id),
   deleteMaterial: ({ actions }, _, { m }) => m && actions.deleteMaterial(m),
   addPhoto: (app, step, { m }) => m && app.addPhotos(m, `photo ${step.packs}`),
-  deletePhoto: ({ actions }, _, { m }) => m && actions.changePhotos(m, (photos) => photos.slice(1)),
+  deletePhoto: ({ actions }, _, { photo }) => photo && actions.deletePhoto(photo.owner, photo.id),
   addQuote: ({ actions }, step, { m }) => m && actions.saveQuote(m, quote(step)),
   editQuote: ({ actions }, step, { m, q }) => q && actions.saveQuote(m, quote(step), q.id),
   select: ({ actions }, _, { m, q }) => m && actions.selectQuote(m, q?.id ?? null),
@@ -49,20 +49,14 @@ const OPERATIONS = {
     m &&
     actions.savePurchase(
       m.projectId,
-      batch(step, { lines: [aLine(m.id, step.packs, step.quantity, q?.id)] }),
+      purchase(step, { lines: [aLine(m.id, step.packs, step.quantity, q?.id)] }),
     ),
-  editPurchase: ({ actions, library }, step, { b }) =>
-    b &&
-    library.withoutSweep(async () => {
-      const receipt = {
-        id: b.id,
-        fileName: await library.store(btoa(step.packs)),
-        width: 1,
-        height: 1,
-        createdAt: '2027-01-05T10:00:00Z',
-      };
-      await actions.savePurchase(b.projectId, batch(step, { photos: [receipt] }), b.id);
-    }),
+  editPurchase: ({ actions }, step, { b }) =>
+    b && actions.savePurchase(b.projectId, purchase(step), b.id),
+  addReceipt({ device, intake }, step, { b }) {
+    device.photoSource.picks = [`receipt ${step.packs}`];
+    return b && intake.add({ owner: ownerOf(b, 'batch'), room: 1 }, 'camera');
+  },
   deletePurchase: ({ actions }, _, { b }) => b && actions.deletePurchase(b),
 };
 
@@ -120,9 +114,18 @@ test('random sequences of every operation keep the data sound, and it survives a
         const pick = (list) => list[step.pick % list.length];
         const [p, m, b] = [rows.projects, rows.materials, rows.batches].map(pick);
         const q = pick(rows.quotes.filter(({ materialId }) => materialId === m?.id));
+        const photo = pick(
+          rows.images.map(({ id, ownerType, ownerId }) => ({
+            id,
+            owner: ownerOf(
+              [...rows.materials, ...rows.batches].find((row) => row.id === ownerId),
+              ownerType,
+            ),
+          })),
+        );
         const before = app.store.getState();
 
-        await OPERATIONS[step.operation](app, step, { p, m, q, b })?.then(
+        await OPERATIONS[step.operation](app, step, { p, m, q, b, photo })?.then(
           () => succeeded.add(step.operation),
           (error) => expect(error).toBeInstanceOf(Refusal),
         );

@@ -1,6 +1,6 @@
 import { newestFirst } from '@/planning/lists';
-import { startWithBathroom } from '../support/app';
-import { aPurchase, aLine, aMaterial, aProject, aQuote } from '../support/inputs';
+import { ownerOf, startWithBathroom } from '../support/app';
+import { aLine, aMaterial, aProject, aPurchase, aQuote } from '../support/inputs';
 
 afterEach(() => jest.useRealTimers());
 
@@ -19,7 +19,7 @@ test('a project moves through its statuses', async () => {
 test.each(['complete', 'archive'])(
   'after %s, storage refuses every change but Copy and Delete',
   async (transition) => {
-    const { actions, records, projectId, material, quoteId } = await startWithBathroom();
+    const { actions, addPhotos, records, projectId, material, quoteId } = await startWithBathroom();
     const batchId = await actions.savePurchase(projectId, aPurchase());
     await actions.changeProjectStatus(projectId, transition);
     const before = await records();
@@ -28,7 +28,8 @@ test.each(['complete', 'archive'])(
       () => actions.saveProject(aProject({ name: 'Other' }), projectId),
       () => actions.saveMaterial(projectId, aMaterial()),
       () => actions.saveMaterial(projectId, aMaterial(), material.id),
-      () => actions.changePhotos(material, () => []),
+      () => addPhotos(material, 'abc'),
+      () => actions.deletePhoto(ownerOf(material), 'any'),
       () => actions.deleteMaterial(material),
       () => actions.saveQuote(material, aQuote(1, 1)),
       () => actions.saveQuote(material, aQuote(1, 1), quoteId),

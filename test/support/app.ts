@@ -9,6 +9,12 @@ import { aMaterial, aProject, aQuote } from './inputs';
 /** A job that nobody follows or cancels. */
 export const unwatched = () => ({ signal: new AbortController().signal, onProgress: () => {} });
 
+export const ownerOf = ({ id, projectId }, ownerType = 'material') => ({
+  projectId,
+  ownerType,
+  ownerId: id,
+});
+
 /** The app below its screens, on real SQLite. Starting it again on the same device is a restart. */
 export async function startApp(device?) {
   device ??= await fakeDevice();
@@ -29,16 +35,7 @@ export async function startApp(device?) {
     /** Adds photos to a saved material, as its screen does. */
     addPhotos(material, ...picks) {
       device.photoSource.picks = picks;
-      return runtime.intake.add(
-        'library',
-        { projectId: material.projectId, routes: [], fileNames: [] },
-        {
-          room: 10,
-          onWaiting: () => {},
-          receive: (photo) =>
-            runtime.actions.changePhotos(material, (photos) => [...photos, photo]),
-        },
-      );
+      return runtime.intake.add({ owner: ownerOf(material), room: 10 }, 'library');
     },
   };
 }

@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { betterSwitch, type MaterialFigures } from '@/planning/materialFigures';
 import { percentBought } from '@/planning/progress';
 import { formatCount, formatMoney, formatQuantity } from '@/planning/wording/format';
 import { describeGap, describeSwitch } from '@/planning/wording/phrases';
 import { Badge } from '../ui/Badge';
+import { Pressable } from '../ui/Pressable';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Lead, Spread } from '../ui/Spread';
 import { Caption, Span, Text } from '../ui/Text';

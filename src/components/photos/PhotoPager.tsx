@@ -87,6 +87,7 @@ export function PhotoPager({ noun, photos, page, locate, onTurn }: PhotoPagerPro
       <View className="flex-row items-center px-1.5 py-2">
         <IconButton
           label="Previous"
+          isRepeatable
           icon="chevron-back"
           color="on-hero"
           disabled={page === 0}
@@ -95,6 +96,7 @@ export function PhotoPager({ noun, photos, page, locate, onTurn }: PhotoPagerPro
         <View className="flex-1 flex-row items-center justify-center">
           <IconButton
             label="Zoom out"
+            isRepeatable
             icon="remove"
             color="on-hero"
             disabled={shownScale <= 1}
@@ -105,6 +107,7 @@ export function PhotoPager({ noun, photos, page, locate, onTurn }: PhotoPagerPro
           </Text>
           <IconButton
             label="Zoom in"
+            isRepeatable
             icon="add"
             color="on-hero"
             disabled={shownScale >= MAX_ZOOM}
@@ -113,6 +116,7 @@ export function PhotoPager({ noun, photos, page, locate, onTurn }: PhotoPagerPro
         </View>
         <IconButton
           label="Next"
+          isRepeatable
           icon="chevron-forward"
           color="on-hero"
           disabled={page === photos.length - 1}

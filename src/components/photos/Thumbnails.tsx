@@ -1,7 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { MAX_PHOTOS } from '@/planning/limits';
 import type { Photo } from '@/planning/records';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Section } from '../ui/Section';
 import { Spinner } from '../ui/Spinner';
 import { Caption } from '../ui/Text';

@@ -1,4 +1,6 @@
 /** Materials have photos, and purchases have receipts. */
-export type PhotoNoun = 'photo' | 'receipt';
+export const PHOTO_NOUNS = { material: 'photo', batch: 'receipt' } as const;
+
+export type PhotoNoun = (typeof PHOTO_NOUNS)[keyof typeof PHOTO_NOUNS];
 
 export const CAPITALISED: Record<PhotoNoun, string> = { photo: 'Photo', receipt: 'Receipt' };

@@ -1,10 +1,11 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Decimal } from '@/planning/decimal';
 import type { ProjectPlan } from '@/planning/projectPlan';
 import type { Project } from '@/planning/records';
 import { formatCount, formatMoney } from '@/planning/wording/format';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { IconButton } from '../ui/IconButton';
+import { Pressable } from '../ui/Pressable';
 import { Stat } from '../ui/Stat';
 import { Caption, Text } from '../ui/Text';
 import { BudgetMeter } from './BudgetMeter';

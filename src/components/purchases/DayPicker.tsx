@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import Calendar from 'react-native-calendars/src/calendar';
 import type { DayProps } from 'react-native-calendars/src/calendar/day';
@@ -6,6 +6,7 @@ import type { CalendarHeaderProps } from 'react-native-calendars/src/calendar/he
 import { today, type Day } from '@/planning/days';
 import { formatDay, WEEKDAYS } from '@/planning/wording/dates';
 import { IconButton } from '../ui/IconButton';
+import { Pressable } from '../ui/Pressable';
 import { Caption, Text } from '../ui/Text';
 
 const MONDAY = 1;
@@ -16,11 +17,21 @@ function MonthHeader({ month, addMonth }: CalendarHeaderProps) {
   return (
     <>
       <View className="flex-row items-center justify-between py-1">
-        <IconButton label="Previous month" icon="chevron-back" onPress={() => addMonth?.(-1)} />
+        <IconButton
+          label="Previous month"
+          isRepeatable
+          icon="chevron-back"
+          onPress={() => addMonth?.(-1)}
+        />
         <Text role="heading" size="heading" weight="semibold" className="text-center">
           {month?.toString('MMMM yyyy')}
         </Text>
-        <IconButton label="Next month" icon="chevron-forward" onPress={() => addMonth?.(1)} />
+        <IconButton
+          label="Next month"
+          isRepeatable
+          icon="chevron-forward"
+          onPress={() => addMonth?.(1)}
+        />
       </View>
       <View aria-hidden className="flex-row pb-1">
         {WEEK.map((weekday) => (

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { lineRules, type PurchaseValues } from '@/planning/input/purchaseForm';
 import { fieldText } from '@/planning/input/readNumber';
 import type { MaterialEntry, Quote } from '@/planning/records';
@@ -11,6 +11,7 @@ import { useNumberField } from '../numbers/useNumberField';
 import { FieldPair } from '../ui/form/FieldPair';
 import { AS_TYPED, type Form } from '../ui/form/useField';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Lead, Spread } from '../ui/Spread';
 import { Caption, Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
@@ -78,7 +79,7 @@ export const LineFields = memo(function LineFields({
             </View>
           </Pressable>
         </Lead>
-        <PackStepper field={packs} onRemove={() => onRemove(index)} />
+        <PackStepper field={packs} />
       </Spread>
       <NumberMessage field={packs} />
       {(!quote || hasPrice) && (
@@ -107,9 +108,16 @@ export const LineFields = memo(function LineFields({
           </FieldPair>
         </View>
       )}
+      <Caption className="pt-1">{effect}</Caption>
       <Spread>
-        <Caption className="py-3">{effect}</Caption>
         {!hasPrice && <TextButton label="Add line price" onPress={() => setWantsPrice(true)} />}
+        <TextButton
+          label="Remove line"
+          leadingIcon="trash-outline"
+          color="danger"
+          onPress={() => onRemove(index)}
+          className="ml-auto"
+        />
       </Spread>
     </View>
   );

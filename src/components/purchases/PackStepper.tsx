@@ -7,35 +7,25 @@ import { TABULAR, Text } from '../ui/Text';
 
 interface PackStepperProps {
   field: ReturnType<typeof useNumberField>;
-  onRemove: () => void;
 }
 
-/** A pack count that can be stepped or typed. At one pack, the minus removes the line. */
+/** A pack count that can be stepped or typed. */
 export function PackStepper({
   field: { value = 0, input, isFocused, message, setText },
-  onRemove,
 }: PackStepperProps) {
   const step = (by: number) => setText(fieldText(Math.min(PACKS.max, value + by)));
   const idleEdge = isFocused ? 'border-accent' : 'border-divider';
   return (
     <View className="max-w-full flex-row items-center gap-0.5">
-      {value > 1 ? (
-        <IconButton
-          label="One pack fewer"
-          icon="remove"
-          color="accent"
-          className="bg-accent-tint"
-          onPress={() => step(-1)}
-        />
-      ) : (
-        <IconButton
-          label="Remove line"
-          icon="remove"
-          color="danger"
-          className="bg-danger-tint"
-          onPress={onRemove}
-        />
-      )}
+      <IconButton
+        label="One pack fewer"
+        icon="remove"
+        color="accent"
+        className="bg-accent-tint"
+        disabled={value <= 1}
+        isRepeatable
+        onPress={() => step(-1)}
+      />
       <View
         className={`min-h-12 min-w-11 shrink justify-center border-b-2 ${message ? 'border-danger' : idleEdge}`}
       >
@@ -62,6 +52,7 @@ export function PackStepper({
         icon="add"
         color="accent"
         className="bg-accent-tint"
+        isRepeatable
         onPress={() => step(1)}
       />
     </View>

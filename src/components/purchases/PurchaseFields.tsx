@@ -1,9 +1,10 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { readLines, type PurchaseValues } from '@/planning/input/purchaseForm';
+import { readLines, type LineValues, type PurchaseValues } from '@/planning/input/purchaseForm';
 import { figuresWithLines, quotedEstimate } from '@/planning/input/purchaseLines';
 import type { ProjectPlan } from '@/planning/projectPlan';
 import type { PurchaseEntry } from '@/planning/records';
 import { storesOf } from '@/planning/shopping';
+import { useFormScroll } from '../ui/form/FormScroller';
 import type { Form } from '../ui/form/useField';
 import { Section } from '../ui/Section';
 import { AmountPaid } from './AmountPaid';
@@ -24,6 +25,13 @@ export function PurchaseFields({ form, plan, purchase }: PurchaseFieldsProps) {
   const typedLines = readLines(useWatch({ control: form.control, name: 'lines' }), plan);
   const stores = storesOf(plan);
   const figuresById = figuresWithLines(typedLines, plan.materials, purchase?.lines ?? []);
+  const scroll = useFormScroll();
+
+  function handleAdd(lines: LineValues[]) {
+    if (lines.length === 1) scroll?.holdStill();
+    append(lines, { shouldFocus: false });
+  }
+
   return (
     <>
       <AmountPaid
@@ -47,7 +55,8 @@ export function PurchaseFields({ form, plan, purchase }: PurchaseFieldsProps) {
         <StillToBuyChips
           materials={[...figuresById.values()]}
           currency={currency}
-          onAdd={(lines) => append(lines, { shouldFocus: false })}
+          shortages={plan.shortages}
+          onAdd={handleAdd}
         />
       )}
     </>

@@ -14,14 +14,16 @@ import { choosePack } from './choosePack';
 const MOST_CHIPS = 20;
 
 interface StillToBuyChipsProps {
-  /** Every material of the project, with the typedLines counted in. */
+  /** What was short when the form opened. */
+  shortages: readonly MaterialFigures[];
+  /** Every material of the project, with the typed lines counted in. */
   materials: readonly MaterialFigures[];
   currency: string;
   onAdd: (lines: LineValues[]) => void;
 }
 
 /** The ways to add lines to a purchase. */
-export function StillToBuyChips({ materials, currency, onAdd }: StillToBuyChipsProps) {
+export function StillToBuyChips({ shortages, materials, currency, onAdd }: StillToBuyChipsProps) {
   const missing = materials.filter(({ isCovered }) => !isCovered);
 
   function handleAdd(figures: MaterialFigures) {
@@ -60,7 +62,7 @@ export function StillToBuyChips({ materials, currency, onAdd }: StillToBuyChipsP
       }
     >
       <View className="flex-row flex-wrap gap-2">
-        {missing.slice(0, MOST_CHIPS).map((figures) => {
+        {shortages.slice(0, MOST_CHIPS).map((figures) => {
           const label =
             figures.material.name +
             (figures.choice ? ` × ${formatExact(figures.choice.remaining.packs)}` : '');
@@ -69,6 +71,7 @@ export function StillToBuyChips({ materials, currency, onAdd }: StillToBuyChipsP
               key={figures.material.id}
               icon="add"
               label={label}
+              isUsed={!missing.some(({ material }) => material.id === figures.material.id)}
               spokenLabel={`Add ${label}`}
               onPress={() => handleAdd(figures)}
             />

@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Comparison, Option } from '@/planning/comparison';
 import {
   formatExact,
@@ -12,6 +12,7 @@ import { describePack } from '@/planning/wording/phrases';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { Pressable } from '../ui/Pressable';
 import { Lead, Spread } from '../ui/Spread';
 import { Caption, Span, Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';

@@ -1,5 +1,5 @@
-import { Pressable } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const VARIANTS = {
@@ -36,7 +36,7 @@ export function Button({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`max-w-full flex-row items-center justify-center gap-2 active:opacity-70 ${isCompact ? 'min-h-11' : 'min-h-12.5'} ${box} ${className}`}
     >
       {icon && <Icon name={icon} color={color} />}

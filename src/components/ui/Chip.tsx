@@ -1,30 +1,38 @@
 import type { PropsWithChildren } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
+
+const LOOKS = {
+  plain: { box: 'border-divider bg-card', color: 'ink' },
+  selected: { box: 'border-accent bg-accent', color: 'on-accent' },
+  used: { box: 'border-accent-tint bg-accent-tint', color: 'accent' },
+} as const;
 
 interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
   selected?: boolean;
+  /** It has done its work, and keeps its place so that no other chip moves. */
+  isUsed?: boolean;
   /** What a screen reader says, where the label alone is not enough. */
   spokenLabel?: string;
 }
 
-export function Chip({ label, onPress, icon, selected, spokenLabel }: ChipProps) {
-  const color = selected ? 'on-accent' : 'ink';
+export function Chip({ label, onPress, icon, selected, isUsed, spokenLabel }: ChipProps) {
+  const { box, color } = LOOKS[selected ? 'selected' : isUsed ? 'used' : 'plain'];
   return (
     <Pressable
       role="button"
       aria-label={spokenLabel ?? label}
       accessibilityState={{ selected }}
-      onPress={() => onPress()}
-      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-sheet border px-3 py-1 active:opacity-70 ${
-        selected ? 'border-accent bg-accent' : 'border-divider bg-card'
-      }`}
+      disabled={isUsed}
+      onPress={onPress}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-sheet border px-3 py-1 active:opacity-70 ${box}`}
     >
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {icon && <Icon name={isUsed ? 'checkmark' : icon} size={18} color={color} />}
       <Text size="label" color={color} weight={selected ? 'semibold' : 'regular'}>
         {label}
       </Text>

@@ -1,6 +1,6 @@
-import { Pressable } from 'react-native';
 import type { ColorName } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 
 interface IconButtonProps {
   /** What a screen reader says. */
@@ -10,6 +10,7 @@ interface IconButtonProps {
   color?: ColorName;
   size?: number;
   disabled?: boolean;
+  isRepeatable?: boolean;
   className?: string;
 }
 
@@ -20,6 +21,7 @@ export function IconButton({
   color,
   size = 22,
   disabled,
+  isRepeatable,
   className = '',
 }: IconButtonProps) {
   return (
@@ -27,7 +29,8 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${disabled ? 'opacity-30' : 'opacity-100'} ${className}`}
     >
       <Icon name={icon} size={size} color={color} />

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { Pressable } from 'react-native';
 import { Icon, RoundIcon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Lead, Spread } from './Spread';
 import { Caption, Text } from './Text';
 
@@ -16,7 +16,7 @@ export function ListRow({ icon, title, detail, onPress, children }: ListRowProps
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       className="flex-row items-center gap-3 py-3.5 active:opacity-60"
     >
       <RoundIcon name={icon} />

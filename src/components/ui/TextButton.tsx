@@ -1,12 +1,16 @@
-import { Pressable } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text, type TextProps } from './Text';
 
-interface TextButtonProps extends Pick<TextProps, 'size'> {
+interface TextButtonProps extends Pick<TextProps, 'size' | 'color'> {
   label: string;
   onPress: () => void;
   /** Drawn after the label. */
   icon?: IconName;
+  /** Drawn before it. */
+  leadingIcon?: IconName;
+  /** What a screen reader says, where the label alone is not enough. */
+  spokenLabel?: string;
   className?: string;
 }
 
@@ -15,20 +19,24 @@ export function TextButton({
   label,
   onPress,
   icon,
+  leadingIcon,
+  spokenLabel,
   size = 'caption',
+  color = 'accent',
   className = '',
 }: TextButtonProps) {
   return (
     <Pressable
       role="button"
-      aria-label={label}
-      onPress={() => onPress()}
+      aria-label={spokenLabel ?? label}
+      onPress={onPress}
       className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 active:opacity-60 ${className}`}
     >
-      <Text size={size} weight="semibold" color="accent">
+      {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
+      <Text size={size} weight="semibold" color={color}>
         {label}
       </Text>
-      {icon && <Icon name={icon} size={14} color="accent" />}
+      {icon && <Icon name={icon} size={14} color={color} />}
     </Pressable>
   );
 }

@@ -32,26 +32,16 @@ export async function readProjectEntry(
   return { project, materials, purchases };
 }
 
-export async function createProject(
-  tx: Transaction,
-  id: string,
-  input: ProjectInput,
-): Promise<void> {
-  await tx.db.insert(projects).values({
-    ...checked(projectFields, input),
-    id,
-    status: 'planning',
-    createdAt: tx.now,
-    updatedAt: tx.now,
-  });
-}
-
-export async function updateProject(
-  tx: Transaction,
-  id: string,
-  input: ProjectInput,
-): Promise<void> {
+/** Updates the project with this id, or adds it. */
+export async function saveProject(tx: Transaction, id: string, input: ProjectInput): Promise<void> {
   const fields = checked(projectFields, input);
+  const added = await tx.db
+    .insert(projects)
+    .values({ ...fields, id, status: 'planning', createdAt: tx.now, updatedAt: tx.now })
+    .onConflictDoNothing()
+    .returning({ id: projects.id });
+  if (added.length > 0) return;
+
   const { currencyCode } = await beginChange(tx, id);
   if (fields.currencyCode !== currencyCode && (await hasPurchases(tx, id))) {
     throw new Refusal('The currency cannot change once a purchase is recorded.');

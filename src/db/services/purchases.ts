@@ -5,7 +5,6 @@ import { checked, lineFields, purchaseFields } from '@/planning/schemas';
 import type { Reader, Transaction } from '../database';
 import { lines, materials, projects, purchases, quotes } from '../schema';
 import { beginChange, found } from './guards';
-import { replacePhotos } from './photos';
 import { insertRows } from './records';
 
 /** A project's purchases, or just the one with this id. */
@@ -46,29 +45,27 @@ async function replaceLines(
   if (stray) throw new Refusal('A line uses a material or a quote that does not belong here.');
 }
 
-/** Updates the purchase with this id, or adds one. Returns its id. */
+/** Updates the purchase with this id, or adds it. */
 export async function savePurchase(
   tx: Transaction,
   projectId: string,
+  id: string,
   input: PurchaseInput,
-  id?: string,
-): Promise<string> {
+): Promise<void> {
   const fields = checked(purchaseFields, input);
   const { status } = await beginChange(tx, projectId);
   if (status === 'planning') {
     await tx.db.update(projects).set({ status: 'purchasing' }).where(eq(projects.id, projectId));
   }
-  const saved =
-    id === undefined
-      ? await tx.db
-          .insert(purchases)
-          .values({ ...fields, id: tx.newId(), projectId })
-          .returning()
-      : await tx.db.update(purchases).set(fields).where(purchasesIn(projectId, id)).returning();
-  const purchase = found(saved, 'purchase');
-  await replaceLines(tx, projectId, purchase.id, input.lines);
-  await replacePhotos(tx, { ownerType: 'batch', ownerId: purchase.id }, input.photos);
-  return purchase.id;
+  found(
+    await tx.db
+      .insert(purchases)
+      .values({ ...fields, id, projectId })
+      .onConflictDoUpdate({ target: purchases.id, set: fields, setWhere: purchasesIn(projectId) })
+      .returning({ id: purchases.id }),
+    'purchase',
+  );
+  await replaceLines(tx, projectId, id, input.lines);
 }
 
 export async function deletePurchase(

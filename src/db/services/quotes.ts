@@ -19,23 +19,23 @@ async function beginQuoteChange(tx: Transaction, { id, projectId }: MaterialKey)
   );
 }
 
-/** Updates the quote with this id, or adds one. Returns its id. */
+/** Updates the quote with this id, or adds it. */
 export async function saveQuote(
   tx: Transaction,
   material: MaterialKey,
+  id: string,
   input: QuoteInput,
-  id?: string,
-): Promise<string> {
+): Promise<void> {
   const fields = checked(quoteFields, input);
   await beginQuoteChange(tx, material);
-  const saved =
-    id === undefined
-      ? await tx.db
-          .insert(quotes)
-          .values({ ...fields, id: tx.newId(), materialId: material.id })
-          .returning()
-      : await tx.db.update(quotes).set(fields).where(quoteOf(material, id)).returning();
-  return found(saved, 'quote').id;
+  found(
+    await tx.db
+      .insert(quotes)
+      .values({ ...fields, id, materialId: material.id })
+      .onConflictDoUpdate({ target: quotes.id, set: fields, setWhere: quoteOf(material, id) })
+      .returning({ id: quotes.id }),
+    'quote',
+  );
 }
 
 /** Null clears the selection. */

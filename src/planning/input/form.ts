@@ -13,6 +13,8 @@ export interface FormReader<Values, Input> {
   schema: ZodMiniType<Input>;
   /** Reads each number. One that cannot be read is undefined, which the schema refuses. */
   read(values: Values): Record<keyof Input, unknown>;
+  /** Mends a draft's references to records that have gone since it was typed. */
+  refit?(values: Values): Values;
 }
 
 /** The number in each field that has a rule: null where it may be blank and is, undefined where it fails. */

@@ -1,5 +1,5 @@
 import type { MaterialEntry, MaterialInput } from '../records';
-import { materialInput } from '../schemas';
+import { materialFields } from '../schemas';
 import { quantityIn, WASTE_FIELD } from './fieldRules';
 import { readNumbers, type AsTyped, type FormReader } from './form';
 import { fieldText } from './readNumber';
@@ -12,7 +12,7 @@ export const materialRules = (unit: string) => ({
 });
 
 export const materialForm: FormReader<MaterialValues, MaterialInput> = {
-  schema: materialInput,
+  schema: materialFields,
   read: (values) => ({ ...values, ...readNumbers(values, materialRules(values.unit)) }),
 };
 
@@ -22,5 +22,4 @@ export const materialValues = (material?: MaterialEntry): MaterialValues => ({
   unit: material?.unit ?? '',
   wastePct: fieldText(material?.wastePct ?? 0),
   notes: material?.notes ?? '',
-  photos: material?.photos ?? [],
 });

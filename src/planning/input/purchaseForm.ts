@@ -1,5 +1,6 @@
 import { today } from '../days';
-import type { ProjectPlan } from '../projectPlan';
+import { resumedValues } from '../drafts';
+import { findFigures, type ProjectPlan } from '../projectPlan';
 import type { LineInput, PurchaseEntry, PurchaseInput } from '../records';
 import { purchaseInput } from '../schemas';
 import { moneyIn, optional, PACKS_FIELD } from './fieldRules';
@@ -9,6 +10,14 @@ import { fieldText, moneyText } from './readNumber';
 
 export type LineValues = AsTyped<LineInput>;
 export type PurchaseValues = AsTyped<Omit<PurchaseInput, 'lines'>> & { lines: LineValues[] };
+
+const BLANK_LINE: LineValues = {
+  materialId: '',
+  quoteId: '',
+  packsBought: '',
+  packSize: '',
+  linePrice: '',
+};
 
 export const purchaseRules = (currency: string) => ({ amountPaid: moneyIn(currency) });
 
@@ -36,6 +45,16 @@ export const purchaseForm = (plan: ProjectPlan): FormReader<PurchaseValues, Purc
     ...readNumbers(values, purchaseRules(plan.project.currencyCode)),
     lines: readLines(values.lines, plan),
   }),
+  refit: (values) => ({
+    ...values,
+    lines: values.lines.flatMap((typed) => {
+      const line = resumedValues(BLANK_LINE, typed);
+      const quotes = findFigures(plan, line.materialId)?.material.quotes;
+      return quotes
+        ? { ...line, quoteId: quotes.find(({ id }) => id === line.quoteId)?.id ?? null }
+        : [];
+    }),
+  }),
 });
 
 export const purchaseValues = (purchase?: PurchaseEntry): PurchaseValues => ({
@@ -50,5 +69,4 @@ export const purchaseValues = (purchase?: PurchaseEntry): PurchaseValues => ({
     packSize: fieldText(line.packSize),
     linePrice: moneyText(line.linePrice),
   })),
-  photos: purchase?.photos ?? [],
 });

@@ -1,14 +1,17 @@
 import { useState, type PropsWithChildren } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Announced } from '@/components/ui/Announced';
 import { Button } from '@/components/ui/Button';
+import { FormScroller } from '@/components/ui/form/FormScroller';
 import { Notice } from '@/components/ui/Notice';
+import { Pressable } from '@/components/ui/Pressable';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useStack } from '@/navigation/routes';
+import { titleOf } from './subjects';
 import type { Editor } from './useEditor';
 
 /** Under a focused field, for its message. */
@@ -20,7 +23,7 @@ interface SaveButtonsProps<Values extends FieldValues> {
 }
 
 function SaveButtons<Values extends FieldValues>({
-  editor: { form },
+  editor: { form, submit },
   onSaveAndAddAnother,
 }: SaveButtonsProps<Values>) {
   const { isValid } = useFormState({ control: form.control });
@@ -35,44 +38,28 @@ function SaveButtons<Values extends FieldValues>({
           className="grow"
         />
       )}
-      <Button label="Save" disabled={!isValid} onPress={form.submit} className="grow" />
+      <Button label="Save" disabled={!isValid} onPress={submit} className="grow" />
       {/* A tap on a disabled Save shows what is missing. */}
       {!isValid && (
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={form.submit}
-          className="absolute inset-0"
-        />
+        <Pressable accessible={false} tabIndex={-1} onPress={submit} className="absolute inset-0" />
       )}
     </View>
   );
 }
 
-interface EditorScreenProps<Values extends FieldValues>
-  extends SaveButtonsProps<Values>, PropsWithChildren {
-  title: string;
-}
-
 /** The frame of every form, with Save above the keyboard. */
 export function EditorScreen<Values extends FieldValues>({
-  title,
   editor,
   onSaveAndAddAnother,
   children,
-}: EditorScreenProps<Values>) {
+}: PropsWithChildren<SaveButtonsProps<Values>>) {
   const navigation = useStack();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen>
-      <ScreenHeader title={title} exit="Close" onExit={navigation.goBack} />
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight + FIELD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View className="gap-3 px-4 pb-6 pt-1">{children}</View>
-      </KeyboardAwareScrollView>
+      <ScreenHeader title={titleOf(editor.subject)} exit="Close" onExit={navigation.goBack} />
+      <FormScroller clearance={footerHeight + FIELD_CLEARANCE}>{children}</FormScroller>
       <KeyboardStickyView
         offset={{ opened: bottom }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}

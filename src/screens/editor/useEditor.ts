@@ -1,30 +1,33 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import { useForm, useFormState, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import * as z from 'zod/mini';
 import type { Form } from '@/components/ui/form/useField';
 import { confirm } from '@/components/ui/sheet/dialogs';
 import { showToast } from '@/components/ui/toast';
 import { explain } from '@/device/failures';
 import { useStack } from '@/navigation/routes';
+import { resumedValues, type FormSubject } from '@/planning/drafts';
 import type { FormReader } from '@/planning/input/form';
 import { useRuntime } from '@/store/hooks';
+import { nounOf } from './subjects';
+import { useDraft } from './useDraft';
 
-interface EditorOptions<Values, Input, Saved> {
-  /** What the form edits, as a toast names it. */
-  noun: string;
-  initial: DefaultValues<Values>;
-  /** What had been typed when Android ended the app. */
-  resumed?: Values;
+interface EditorOptions<Values, Input> {
+  subject: FormSubject;
+  initial: Values;
   reader: FormReader<Values, Input>;
-  save: (input: Input) => Promise<Saved>;
-  /** Where to go once saved. Back, unless given. */
-  onSaved?: (saved: Saved) => void;
+  save: (input: Input) => Promise<unknown>;
+  /** Where to go once a new record is saved. Back, unless given. */
+  onCreated?: () => void;
 }
 
 export interface Editor<Values extends FieldValues> {
+  subject: FormSubject;
   form: Form<Values>;
+  /** Saves, or else shows what stands in the way. */
+  submit: () => void;
   /** Why the last save failed. */
   failure: string | null;
   /** Saves, and goes on in this way instead of the usual one. */
@@ -33,70 +36,81 @@ export interface Editor<Values extends FieldValues> {
   leave: (navigate: () => void) => void;
 }
 
-const confirmDiscard = () =>
+export const confirmDiscard = () =>
   confirm({
     title: 'Discard your changes?',
-    text: 'What you entered here has not been saved.',
+    text: 'What you entered has not been saved.',
     icon: 'create-outline',
     tone: 'danger',
     action: 'Discard',
   });
 
 /** The life of a form: it saves once, stays put when saving fails, and asks before losing changes. */
-export function useEditor<Values extends FieldValues, Input, Saved>(
-  options: EditorOptions<Values, Input, Saved>,
+export function useEditor<Values extends FieldValues, Input>(
+  options: EditorOptions<Values, Input>,
 ): Editor<Values> {
-  const { noun, initial, resumed, reader, save, onSaved } = options;
+  const { reader, save, onCreated } = options;
   const navigation = useStack();
-  const { intake } = useRuntime();
+  const { drafts } = useRuntime();
+  // Kept as they were on opening, since the save changes them.
+  const [{ subject, initial }] = useState(options);
+  const [start] = useState(() => {
+    const draft = drafts.draftOf(subject.id);
+    if (!draft) return initial;
+    const values = resumedValues(initial, draft.values);
+    return reader.refit?.(values) ?? values;
+  });
   const phase = useRef<'editing' | 'saving' | 'leaving'>('editing');
   const [failure, setFailure] = useState<string | null>(null);
-  const { control, getValues, setValue, setFocus, handleSubmit, reset } = useForm<
+  const { control, getValues, setValue, setFocus, handleSubmit, subscribe } = useForm<
     Values,
     unknown,
     Input
   >({
     mode: 'all',
-    defaultValues: initial,
+    defaultValues: start as DefaultValues<Values>,
     resolver: standardSchemaResolver(
       z.pipe(z.transform<Values, unknown>(reader.read), reader.schema),
     ),
   });
-  const { isDirty } = useFormState({ control });
-
-  useEffect(() => {
-    if (resumed) reset(resumed, { keepDefaultValues: true });
-  }, [resumed, reset]);
-
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (phase.current === 'saving') return;
-    if (phase.current === 'leaving' || (await confirmDiscard())) navigation.dispatch(data.action);
-  });
+  const { isChanged, dropDraft } = useDraft(subject, initial, { getValues, subscribe });
 
   function leave(navigate: () => void) {
     phase.current = 'leaving';
+    dropDraft();
     navigate();
   }
 
-  function saveThen(next: (saved: Saved) => void) {
+  usePreventRemove(isChanged, async ({ data }) => {
+    if (phase.current === 'saving') return;
+    if (phase.current === 'leaving' || (await confirmDiscard())) {
+      leave(() => navigation.dispatch(data.action));
+    }
+  });
+
+  function saveThen(next: () => void) {
     if (phase.current !== 'editing') return;
     phase.current = 'saving';
     const submit = handleSubmit(async (input) => {
-      const saved = await save(input);
-      showToast(`${noun} saved`);
-      leave(() => next(saved));
+      await save(input);
+      showToast(`${nounOf(subject)} saved`);
+      leave(next);
     });
-    // A photo that is still being prepared belongs in this save.
-    void intake
-      .settled()
-      .then(() => submit())
+    void submit()
       .catch((error) => setFailure(explain(error)))
       .then(() => {
         if (phase.current === 'saving') phase.current = 'editing';
       });
   }
 
-  const submit = () => saveThen(onSaved ?? (() => navigation.goBack()));
+  const submit = () => saveThen((subject.isNew && onCreated) || navigation.goBack);
 
-  return { form: { control, getValues, setValue, setFocus, submit }, failure, saveThen, leave };
+  return {
+    subject,
+    form: { control, getValues, setValue, setFocus },
+    submit,
+    failure,
+    saveThen,
+    leave,
+  };
 }

@@ -13,26 +13,25 @@ import { formatCount } from '@/planning/wording/format';
 import { alsoDeletes } from '@/planning/wording/phrases';
 import { usePlan, useRuntime } from '@/store/hooks';
 import { EditorScreen } from '../editor/EditorScreen';
+import { useRecordId } from '../editor/subjects';
 import { useEditor } from '../editor/useEditor';
 import { attemptDelete } from '../failures/attempt';
-import { FormPhotoTray } from '../photos/FormPhotoTray';
+import { PhotoTray } from '../photos/PhotoTray';
 
 export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialForm'>) {
-  const { projectId, materialId, resumed } = route.params;
+  const { projectId } = route.params;
+  const [materialId] = useRecordId(route.params.materialId);
   const { actions } = useRuntime();
   const plan = usePlan(projectId);
   const saved = findFigures(plan, materialId)?.material;
   const purchases = saved ? purchasesOf(plan, saved.id) : [];
 
   const editor = useEditor({
-    noun: 'Material',
+    subject: { kind: 'material', id: materialId, isNew: !saved, projectId },
     initial: materialValues(saved),
-    resumed: resumed?.values,
     reader: materialForm,
     save: (input) => actions.saveMaterial(projectId, input, materialId),
-    onSaved: materialId
-      ? undefined
-      : (id) => navigation.replace('Material', { projectId, materialId: id }),
+    onCreated: () => navigation.replace('Material', { projectId, materialId }),
   });
 
   async function explainBlockedDelete(material: MaterialEntry) {
@@ -63,12 +62,12 @@ export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialF
     });
 
   return (
-    <EditorScreen title={materialId ? 'Edit material' : 'New material'} editor={editor}>
+    <EditorScreen editor={editor}>
       <MaterialFields
         form={editor.form}
         unitInUse={saved?.quotes.length || purchases.length ? saved?.unit : undefined}
       />
-      <FormPhotoTray form={editor.form} noun="photo" />
+      <PhotoTray projectId={projectId} ownerType="material" ownerId={materialId} />
       {saved && (
         <Button
           label="Delete material"

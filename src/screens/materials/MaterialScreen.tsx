@@ -11,7 +11,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import type { ScreenProps } from '@/navigation/routes';
 import { isActive } from '@/planning/lifecycle';
 import { purchasesOf } from '@/planning/shopping';
-import { useMaterialFigures, usePlan, useRuntime } from '@/store/hooks';
+import { useMaterialFigures, usePlan } from '@/store/hooks';
 import { PhotoTray } from '../photos/PhotoTray';
 import { useProjectCommands } from '../projects/useProjectCommands';
 import { QuoteComparison } from '../quotes/QuoteComparison';
@@ -20,7 +20,6 @@ export function MaterialScreen({ route, navigation }: ScreenProps<'Material'>) {
   const { projectId, materialId } = route.params;
   const plan = usePlan(projectId);
   const figures = useMaterialFigures(plan, materialId);
-  const { actions } = useRuntime();
   const { reopen } = useProjectCommands();
   const { project } = plan;
   const { material } = figures;
@@ -56,9 +55,10 @@ export function MaterialScreen({ route, navigation }: ScreenProps<'Material'>) {
           </Section>
         )}
         <PhotoTray
-          noun="photo"
-          photos={material.photos}
-          onChange={canEdit ? (update) => actions.changePhotos(material, update) : undefined}
+          projectId={projectId}
+          ownerType="material"
+          ownerId={materialId}
+          isReadOnly={!canEdit}
         />
         {!!material.notes && (
           <Section title="Notes">

@@ -1,35 +1,35 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { CAPITALISED } from '@/components/photos/photoNoun';
+import { CAPITALISED, PHOTO_NOUNS } from '@/components/photos/photoNoun';
 import { PhotoPager } from '@/components/photos/PhotoPager';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/navigation/routes';
+import { isActive } from '@/planning/lifecycle';
 import type { Photo } from '@/planning/records';
-import { useRuntime } from '@/store/hooks';
+import { usePhotos, usePlan, useRuntime } from '@/store/hooks';
 import { attemptDelete } from '../failures/attempt';
-import { viewedAlbum } from './album';
 
 export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
-  const { library } = useRuntime();
-  const { noun, photos, onChange } = useStore(viewedAlbum);
+  const { owner } = route.params;
+  const { actions, library } = useRuntime();
+  const { project } = usePlan(owner.projectId);
+  const photos = usePhotos(owner);
+  const noun = PHOTO_NOUNS[owner.ownerType];
   const [turnedTo, setTurnedTo] = useState(route.params.index);
   const page = Math.min(turnedTo, photos.length - 1);
 
-  const withoutIt = (all: Photo[]) => all.filter(({ id }) => id !== photos[page]?.id);
-  const handleDelete = () =>
+  const shown = photos[page];
+
+  const handleDelete = ({ id }: Photo) =>
     attemptDelete({
       noun: CAPITALISED[noun],
       name: `this ${noun}`,
       effect: 'Your photo library is not touched.',
-      remove: async () => onChange?.(withoutIt),
-      onDeleted() {
-        if (photos.length > 1) viewedAlbum.setState({ photos: withoutIt(photos) });
-        else navigation.goBack();
-      },
+      remove: () => actions.deletePhoto(owner, id),
+      onDeleted: photos.length === 1 ? navigation.goBack : undefined,
     });
 
   return (
@@ -51,15 +51,15 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
           color="on-hero"
           className="grow text-center"
         >
-          {page + 1} of {photos.length}
+          {shown && `${page + 1} of ${photos.length}`}
         </Text>
         <View className="w-11">
-          {onChange && (
+          {shown && isActive(project) && (
             <IconButton
               label="Delete"
               icon="trash-outline"
               color="on-hero"
-              onPress={handleDelete}
+              onPress={() => handleDelete(shown)}
             />
           )}
         </View>

@@ -3,24 +3,25 @@ import type { ScreenProps } from '@/navigation/routes';
 import { projectForm, projectValues } from '@/planning/input/projectForm';
 import { useLoadedPlan, useProjects, useRuntime } from '@/store/hooks';
 import { EditorScreen } from '../editor/EditorScreen';
+import { useRecordId } from '../editor/subjects';
 import { useEditor } from '../editor/useEditor';
 
 export function ProjectFormScreen({ route, navigation }: ScreenProps<'ProjectForm'>) {
-  const { projectId } = route.params;
+  const [projectId] = useRecordId(route.params.projectId);
   const { actions, device } = useRuntime();
   const plan = useLoadedPlan(projectId);
   const usualCurrency = useProjects().at(-1)?.currencyCode ?? device.regionCurrency() ?? '';
 
   const editor = useEditor({
-    noun: 'Project',
+    subject: { kind: 'project', id: projectId, isNew: !plan, projectId },
     initial: projectValues(plan?.project, usualCurrency),
     reader: projectForm(plan?.project.currencyCode),
     save: (input) => actions.saveProject(input, projectId),
-    onSaved: projectId ? undefined : (id) => navigation.replace('Project', { projectId: id }),
+    onCreated: () => navigation.replace('Project', { projectId }),
   });
 
   return (
-    <EditorScreen title={projectId ? 'Edit project' : 'New project'} editor={editor}>
+    <EditorScreen editor={editor}>
       <ProjectFields form={editor.form} plan={plan} />
     </EditorScreen>
   );

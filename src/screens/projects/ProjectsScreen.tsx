@@ -17,6 +17,8 @@ import { isActive } from '@/planning/lifecycle';
 import { newestFirst } from '@/planning/lists';
 import type { Project } from '@/planning/records';
 import { useLazyPlan, useProjects } from '@/store/hooks';
+import { DraftBanner } from '../editor/DraftBanner';
+import { usePhotoRecovery } from '../photos/photoCommands';
 import { useProjectCommands } from './useProjectCommands';
 
 const ProjectRow = memo(function ProjectRow({ project }: { project: Project }) {
@@ -36,6 +38,8 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
     Archived: projects.filter((project) => !isActive(project)),
   };
   const [tab, setTab] = useState<keyof typeof lists>('Active');
+
+  usePhotoRecovery();
 
   function handleNew() {
     setTab('Active');
@@ -66,7 +70,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
 
   return (
     <Screen>
-      <View className="gap-3 px-4 pb-2.5 pt-3">
+      <View className="gap-3 px-4 pt-3">
         <Spread>
           <View className="max-w-full flex-row items-center gap-2.5">
             <Mark size={32} />
@@ -93,6 +97,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
           initialNumToRender={6}
           windowSize={3}
           contentContainerClassName={`grow gap-2.5 px-4 ${lists[tab].length > 0 ? 'pb-24' : 'pb-2'}`}
+          ListHeaderComponent={DraftBanner}
           ListFooterComponent={
             <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
               <Icon name="lock-closed-outline" size={15} color="muted" />

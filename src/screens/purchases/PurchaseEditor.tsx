@@ -1,38 +1,29 @@
-import { useState } from 'react';
 import { PurchaseFields } from '@/components/purchases/PurchaseFields';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/form/TextField';
-import { useStack } from '@/navigation/routes';
-import { purchaseForm, purchaseValues, type PurchaseValues } from '@/planning/input/purchaseForm';
-import type { ProjectPlan } from '@/planning/projectPlan';
+import { useStack, type Routes } from '@/navigation/routes';
+import { purchaseForm, purchaseValues } from '@/planning/input/purchaseForm';
 import type { PurchaseEntry } from '@/planning/records';
 import { alsoDeletes } from '@/planning/wording/phrases';
-import { useRuntime } from '@/store/hooks';
+import { usePlanOnOpening, useRuntime } from '@/store/hooks';
 import { EditorScreen } from '../editor/EditorScreen';
+import { useRecordId } from '../editor/subjects';
 import { useEditor } from '../editor/useEditor';
 import { attemptDelete } from '../failures/attempt';
-import { FormPhotoTray } from '../photos/FormPhotoTray';
+import { PhotoTray } from '../photos/PhotoTray';
 
-interface PurchaseEditorProps {
-  plan: ProjectPlan;
-  purchase: PurchaseEntry | undefined;
-  resumed: PurchaseValues | undefined;
-}
-
-export function PurchaseEditor(props: PurchaseEditorProps) {
-  // Kept as they were on opening: once saved, the plan would count the lines a second time.
-  const [{ plan, purchase, resumed }] = useState(props);
-  const projectId = plan.project.id;
+export function PurchaseEditor({ projectId, purchaseId }: Routes['Purchase']) {
   const { actions } = useRuntime();
   const navigation = useStack();
-  const reader = purchaseForm(plan);
+  const plan = usePlanOnOpening(projectId);
+  const [id] = useRecordId(purchaseId);
+  const purchase = plan.purchases.find((saved) => saved.id === id);
 
   const editor = useEditor({
-    noun: 'Purchase',
+    subject: { kind: 'purchase', id, isNew: !purchase, projectId },
     initial: purchaseValues(purchase),
-    resumed,
-    reader,
-    save: (input) => actions.savePurchase(projectId, input, purchase?.id),
+    reader: purchaseForm(plan),
+    save: (input) => actions.savePurchase(projectId, input, id),
   });
 
   function remove(saved: PurchaseEntry) {
@@ -47,9 +38,9 @@ export function PurchaseEditor(props: PurchaseEditorProps) {
   }
 
   return (
-    <EditorScreen title={purchase ? 'Edit purchase' : 'Record purchase'} editor={editor}>
+    <EditorScreen editor={editor}>
       <PurchaseFields form={editor.form} plan={plan} purchase={purchase} />
-      <FormPhotoTray form={editor.form} noun="receipt" />
+      <PhotoTray projectId={projectId} ownerType="batch" ownerId={id} />
       <TextField form={editor.form} name="note" label="Note" placeholder="Optional" multiline />
       {purchase && (
         <Button

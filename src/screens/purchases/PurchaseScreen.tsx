@@ -11,13 +11,13 @@ import { PurchaseEditor } from './PurchaseEditor';
 
 /** A purchase is a form while its project is active, and a record after that. */
 export function PurchaseScreen({ route, navigation }: ScreenProps<'Purchase'>) {
-  const { projectId, purchaseId, resumed } = route.params;
+  const { projectId, purchaseId } = route.params;
   const plan = usePlan(projectId);
   const { reopen } = useProjectCommands();
   const purchase = plan.purchases.find(({ id }) => id === purchaseId);
 
   if (!purchase || isActive(plan.project)) {
-    return <PurchaseEditor plan={plan} purchase={purchase} resumed={resumed?.values} />;
+    return <PurchaseEditor {...route.params} />;
   }
   return (
     <Screen>
@@ -25,7 +25,7 @@ export function PurchaseScreen({ route, navigation }: ScreenProps<'Purchase'>) {
       <ScreenBody>
         <ReadOnlyBanner project={plan.project} onReopen={reopen} />
         <ReadOnlyPurchase purchase={purchase} plan={plan} />
-        <PhotoTray noun="receipt" photos={purchase.photos} />
+        <PhotoTray projectId={projectId} ownerType="batch" ownerId={purchase.id} isReadOnly />
       </ScreenBody>
     </Screen>
   );

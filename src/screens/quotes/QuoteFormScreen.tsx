@@ -1,37 +1,34 @@
-import { useState } from 'react';
 import { QuoteFields } from '@/components/quotes/QuoteFields';
-import type { ScreenProps } from '@/navigation/routes';
+import type { Routes, ScreenProps } from '@/navigation/routes';
 import { quoteForm, quoteValues } from '@/planning/input/quoteForm';
 import { storesOf } from '@/planning/shopping';
-import { useMaterialFigures, usePlan, useRuntime } from '@/store/hooks';
+import { useMaterialFigures, usePlanOnOpening, useRuntime } from '@/store/hooks';
 import { EditorScreen } from '../editor/EditorScreen';
+import { useRecordId } from '../editor/subjects';
 import { useEditor } from '../editor/useEditor';
 
-interface QuoteEditorProps extends Pick<ScreenProps<'QuoteForm'>, 'route'> {
+interface QuoteEditorProps extends Required<Routes['QuoteForm']> {
   onAddAnother: () => void;
 }
 
-function QuoteEditor({ route, onAddAnother }: QuoteEditorProps) {
-  const { projectId, materialId, quoteId } = route.params;
+function QuoteEditor({ projectId, materialId, quoteId, onAddAnother }: QuoteEditorProps) {
   const { actions } = useRuntime();
-  // Kept as it was on opening: once saved, a new quote would be its own rival.
-  const [plan] = useState(usePlan(projectId));
+  const plan = usePlanOnOpening(projectId);
   const { material } = useMaterialFigures(plan, materialId);
   const currency = plan.project.currencyCode;
-  const reader = quoteForm(material.unit, currency);
+  const saved = material.quotes.find(({ id }) => id === quoteId);
 
   const editor = useEditor({
-    noun: 'Quote',
-    initial: quoteValues(material.quotes.find(({ id }) => id === quoteId)),
-    reader,
+    subject: { kind: 'quote', id: quoteId, isNew: !saved, projectId, materialId },
+    initial: quoteValues(saved),
+    reader: quoteForm(material.unit, currency),
     save: (input) => actions.saveQuote(material, input, quoteId),
   });
 
   return (
     <EditorScreen
-      title={quoteId ? 'Edit quote' : 'New quote'}
       editor={editor}
-      onSaveAndAddAnother={quoteId ? undefined : () => editor.saveThen(onAddAnother)}
+      onSaveAndAddAnother={saved ? undefined : () => editor.saveThen(onAddAnother)}
     >
       <QuoteFields
         form={editor.form}
@@ -45,7 +42,14 @@ function QuoteEditor({ route, onAddAnother }: QuoteEditorProps) {
 }
 
 export function QuoteFormScreen({ route }: ScreenProps<'QuoteForm'>) {
-  // Each further quote gets a fresh editor.
-  const [round, setRound] = useState(0);
-  return <QuoteEditor key={round} route={route} onAddAnother={() => setRound(round + 1)} />;
+  const { device } = useRuntime();
+  const [quoteId, setQuoteId] = useRecordId(route.params.quoteId);
+  return (
+    <QuoteEditor
+      key={quoteId}
+      {...route.params}
+      quoteId={quoteId}
+      onAddAnother={() => setQuoteId(device.crypto.newId())}
+    />
+  );
 }

@@ -1,7 +1,10 @@
 import { readFile } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 
 /** The app as a user handles it: by what the screen says. */
 export class Wholepack {
+  #lastTap = {};
+
   constructor(page) {
     this.page = page;
     this.sheet = page.getByRole('dialog');
@@ -23,12 +26,43 @@ export class Wholepack {
     await this.role('heading', 'Projects').waitFor();
   }
 
-  /** Taps each in turn: a locator, or the name of a button that no sheet covers. */
+  /** A locator as it is, or the button of this name that no sheet covers. */
+  #control = (target) =>
+    target.tap ? target : this.button(target).and(this.page.locator(':not([inert] *)')).first();
+
+  /** A touch near the last one waits, as it would otherwise be the second of a double tap. */
+  async #aimAt(control, down = 0.5) {
+    await control.scrollIntoViewIfNeeded();
+    const box = await control.boundingBox();
+    const point = { x: box.x + box.width / 2, y: box.y + box.height * down };
+    const { x, y, time } = this.#lastTap;
+    if (Math.hypot(point.x - x, point.y - y) < 80) await setTimeout(time + 320 - Date.now());
+    return point;
+  }
+
   async tap(...targets) {
-    for (const target of targets) {
-      const uncovered = this.page.locator(':not([inert] *)');
-      await (target.tap ? target : this.button(target).and(uncovered).first()).tap();
+    for (const control of targets.map(this.#control)) {
+      const point = await this.#aimAt(control);
+      await control.tap();
+      this.#lastTap = { ...point, time: Date.now() };
     }
+  }
+
+  /** Two real touches on one spot, this far down the target, 175 ms apart by their own clock. */
+  async doubleTap(target, down) {
+    const point = await this.#aimAt(this.#control(target), down);
+    const devtools = await this.page.context().newCDPSession(this.page);
+    const start = Date.now();
+    for (const [index, after] of [0, 40, 175, 215].entries()) {
+      await setTimeout(start + after - Date.now());
+      await devtools.send('Input.dispatchTouchEvent', {
+        type: index % 2 ? 'touchEnd' : 'touchStart',
+        touchPoints: index % 2 ? [] : [point],
+        timestamp: (start + after) / 1000,
+      });
+    }
+    // Time for a second press to show.
+    await setTimeout(500);
   }
 
   async fill(fields, within) {

@@ -6,17 +6,14 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
+import { Keyboard, type TextInputProps } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
 
 /** What a field needs of the form that it is in. */
 export type Form<Values extends FieldValues> = Pick<
   UseFormReturn<Values, unknown, unknown>,
   'control' | 'getValues' | 'setValue' | 'setFocus'
-> & {
-  /** Saves, or else shows what stands in the way. */
-  submit: () => void;
-};
+>;
 
 /** Makes `setValue` count as the user's own change. */
 export const AS_TYPED = { shouldDirty: true, shouldValidate: true };
@@ -25,7 +22,7 @@ export interface FieldProps<Values extends FieldValues> {
   form: Form<Values>;
   name: FieldPathByValue<Values, string>;
   label: string;
-  /** The field that Next moves to. Without one the key is Done, which saves. */
+  /** The field that Next moves to. Without one the key is Done, which hides the keyboard. */
   next?: FieldPath<Values>;
 }
 
@@ -62,7 +59,7 @@ export function useField<Values extends FieldValues>({
       setTypedAtSubmit(null);
       onBlur();
     },
-    onSubmitEditing: () => (next ? form.setFocus(next) : form.submit()),
+    onSubmitEditing: () => (next ? form.setFocus(next) : Keyboard.dismiss()),
   } satisfies TextInputProps;
 
   return {

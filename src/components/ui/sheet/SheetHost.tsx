@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
-import { Animated, Pressable, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/theme/tokens';
+import { Pressable } from '../Pressable';
 import { useMotionDuration } from '../useMotionDuration';
 import { clearSheets, useShownSheet, type Sheet } from './sheetStore';
 

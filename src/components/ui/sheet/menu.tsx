@@ -1,5 +1,6 @@
-import { FlatList, Pressable, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
+import { Pressable } from '../Pressable';
 import { Caption, Text } from '../Text';
 import { ask } from './sheetStore';
 
@@ -16,7 +17,7 @@ function MenuRow({ label, icon, detail, isDestructive, onPress }: MenuItem) {
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-13 flex-row items-center gap-3.5 border-divider py-2 active:opacity-60 ${isDestructive ? 'border-t' : ''}`}
     >
       <Icon name={icon} size={22} color={color} />

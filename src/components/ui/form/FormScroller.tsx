@@ -1,0 +1,58 @@
+import { createContext, use, useRef, useState, type PropsWithChildren } from 'react';
+import { Keyboard, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+
+interface FormScroll {
+  /** Scrolls by as much as the form next grows, so that a control below the growth stays under the finger. */
+  holdStill(): void;
+}
+
+const FormScrollContext = createContext<FormScroll | null>(null);
+
+export const useFormScroll = (): FormScroll | null => use(FormScrollContext);
+
+interface FormScrollerProps extends PropsWithChildren {
+  /** The room to keep between the focused field and the keyboard. */
+  clearance: number;
+}
+
+/** A form's fields. It keeps the focused one in view, and a drag hides the keyboard. */
+export function FormScroller({ clearance, children }: FormScrollerProps) {
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const place = useRef({ offset: 0, height: 0, isHeld: false });
+  const [scroll] = useState<FormScroll>(() => ({
+    holdStill() {
+      place.current.isHeld = true;
+    },
+  }));
+
+  function handleHeight(height: number) {
+    const { offset, height: before, isHeld } = place.current;
+    if (isHeld) scroller.current?.scrollTo({ y: offset + height - before, animated: false });
+    place.current = { offset, height, isHeld: false };
+  }
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scroller}
+      testID="form"
+      bottomOffset={clearance}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        place.current.offset = nativeEvent.contentOffset.y;
+      }}
+    >
+      <View
+        className="gap-3 px-4 pb-6 pt-1"
+        onLayout={({ nativeEvent }) => handleHeight(nativeEvent.layout.height)}
+      >
+        <FormScrollContext value={scroll}>{children}</FormScrollContext>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
