@@ -53,7 +53,7 @@ export default {
     ),
     extend: {
       spacing: mapValues(
-        { 'text-xs': 26, 'text-sm': 104, 'text-md': 128, 'text-lg': 160 },
+        { 'text-xs': 26, 'text-sm': 104, 'text-md': 128, 'text-lg': 160, 'text-xl': 208 },
         textRoom,
       ),
       borderRadius: mapValues(radii, (radius) => `${radius}px`),

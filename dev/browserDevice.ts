@@ -1,6 +1,7 @@
 import countryToCurrency from 'country-to-currency';
 import type { Device } from '@/device/device';
 import { expoCrypto } from '@/device/expo/crypto';
+import { regionDecimalMark } from '@/device/expo/region';
 import { connectExpoSqlite } from '@/device/expo/sqlite';
 import { browserBackupPicker } from './standIns/backupPicker';
 import { claimDatabase } from './standIns/claimDatabase';
@@ -31,6 +32,7 @@ export const browserDevice: Device = {
   // A browser knows its region but, unlike a phone, not that region's currency.
   regionCurrency: () =>
     CURRENCIES[new Intl.Locale(navigator.language).maximize().region ?? ''] ?? null,
+  decimalMark: regionDecimalMark,
   playHaptic: () => undefined,
   onBackKey: onEscapeKey,
 };

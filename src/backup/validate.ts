@@ -1,14 +1,15 @@
 import type * as z from 'zod/mini';
 import { APP_SCHEMA } from '@/db/migrations';
+import { upgrade } from '@/db/migrations/upgrades';
 import type { Records } from '@/planning/records';
 import { Refusal } from '@/planning/Refusal';
 import {
-  purchaseRecord,
-  photoRecord,
   instant,
   lineRecord,
   materialRecord,
+  photoRecord,
   projectRecord,
+  purchaseRecord,
   quoteRecord,
 } from '@/planning/schemas';
 import { describeRecord } from './describe';
@@ -27,6 +28,10 @@ const FIELD_WORDS: Record<string, string> = {
   currencyCode: 'currency',
   requiredQty: 'required quantity',
   wastePct: 'waste allowance',
+  requiredSum: 'sum',
+  alreadyHave: '“Already have”',
+  isTicked: 'tick',
+  hasEnough: '“I have enough”',
   createdAt: 'creation time',
   updatedAt: 'time of last change',
 };
@@ -42,7 +47,8 @@ function describeIssue(issue: z.core.$ZodIssue | undefined): string {
 }
 
 /** The records of a backup or a snapshot, in this release's schema. */
-export function recordsIn(json: Json): Records {
+export function recordsIn(written: Json): Records {
+  const json = upgrade(written, checkVersion(written.appSchema, APP_SCHEMA, 'data version'));
   function list<Schema extends z.ZodMiniType>(kind: Kind, schema: Schema): z.output<Schema>[] {
     const items = json[kind];
     if (!Array.isArray(items)) {
@@ -57,7 +63,6 @@ export function recordsIn(json: Json): Records {
     });
   }
 
-  checkVersion(json.appSchema, APP_SCHEMA, 'data version');
   return {
     projects: list('projects', projectRecord),
     materials: list('materials', materialRecord),
@@ -68,7 +73,7 @@ export function recordsIn(json: Json): Records {
   };
 }
 
-function checkVersion(version: unknown, newest: number, name: string): void {
+function checkVersion(version: unknown, newest: number, name: string): number {
   if (typeof version !== 'number' || !Number.isInteger(version) || version < 1) {
     throw new Refusal(`This backup has an unknown ${name}.`);
   }
@@ -77,6 +82,7 @@ function checkVersion(version: unknown, newest: number, name: string): void {
       'This backup was made by a newer version of Wholepack. Update the app to open it.',
     );
   }
+  return version;
 }
 
 export function validateBackup(json: Json): Backup {

@@ -22,6 +22,8 @@ const owner = (name: string, target: () => AnySQLiteColumn) =>
 const optionalLink = (name: string, target: () => AnySQLiteColumn) =>
   text(name).references(target, { onDelete: 'set null' });
 
+const flag = (name: string) => integer(name, { mode: 'boolean' }).notNull().default(false);
+
 export const projects = sqliteTable(
   'projects',
   {
@@ -55,6 +57,10 @@ export const materials = sqliteTable(
     selectedQuoteId: optionalLink('selected_quote_id', (): AnySQLiteColumn => quotes.id),
     notes: text('notes').notNull(),
     sortOrder: integer('sort_order').notNull(),
+    requiredSum: text('required_sum'),
+    alreadyHave: real('already_have'),
+    isTicked: flag('is_ticked'),
+    hasEnough: flag('has_enough'),
   },
   (table) => [
     index('materials_project').on(table.projectId, table.sortOrder),
@@ -63,6 +69,7 @@ export const materials = sqliteTable(
     check('material_quantity', sql`required_qty > 0`),
     check('material_unit', sql`length(unit) between 1 and 12`),
     check('material_waste', sql`waste_pct between 0 and 100`),
+    check('material_already_have', sql`already_have >= 0`),
   ],
 );
 
@@ -93,11 +100,15 @@ export const purchases = sqliteTable(
     store: text('store').notNull(),
     amountPaid: real('amount_paid').notNull(),
     note: text('note').notNull(),
+    kind: text('kind', { enum: ['purchase', 'return'] })
+      .notNull()
+      .default('purchase'),
   },
   (table) => [
     index('batches_project').on(table.projectId),
     check('batch_date', sql`date glob '[0-9][0-9][0-9][0-9]-[0-9][0-9]-[0-9][0-9]'`),
     check('batch_amount', sql`amount_paid >= 0`),
+    check('batch_kind', sql`kind in ('purchase', 'return')`),
   ],
 );
 
@@ -167,3 +178,8 @@ export const snapshots = sqliteTable(
   },
   () => [check('snapshot_reason', sql`reason = 'pre-restore'`)],
 );
+
+/** At most one row. It tells of this phone, so it is in no backup. */
+export const lastExport = sqliteTable('last_export', {
+  exportedAt: text('exported_at').notNull(),
+});

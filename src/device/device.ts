@@ -1,3 +1,4 @@
+import type { DecimalMark } from '@/planning/input/fieldRules';
 import type { BackupPicker } from './backupPicker';
 import type { Crypto } from './crypto';
 import type { Files } from './files';
@@ -15,6 +16,7 @@ export interface Device {
   pages: PageSource;
   /** The ISO 4217 code of the phone's region, if it has one. */
   regionCurrency(): string | null;
+  decimalMark(): DecimalMark;
   /** A light haptic, for a selection. */
   playHaptic(): void;
   /** Takes over the system's back key. Returns the function that gives it back. */

@@ -15,7 +15,12 @@ export type Routes = {
   QuoteForm: { projectId: string; materialId: string; quoteId?: string };
   Calculation: { projectId: string; materialId: string; quoteId: string };
   Purchases: { projectId: string };
-  Purchase: { projectId: string; purchaseId?: string };
+  Purchase: {
+    projectId: string;
+    purchaseId?: string;
+    /** A new purchase starts with what is still short, in the packs of these quotes. */
+    quoteIds?: string[];
+  };
   Viewer: { owner: PhotoOwner; index: number };
   Backup: undefined;
   Privacy: undefined;

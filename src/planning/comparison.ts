@@ -1,5 +1,5 @@
 import { max, ZERO, type Decimal } from './decimal';
-import { cover, neededFor, type Cover, type Need } from './packs';
+import { cover, toBuyFor, type Cover, type Need } from './packs';
 import type { Quote } from './records';
 import { byUnitPrice, unitBasis, unitPriceOf, type UnitPrice } from './unitPrice';
 
@@ -18,7 +18,7 @@ export interface Option extends QuoteCover {
 }
 
 export interface Comparison {
-  needed: Decimal;
+  toBuy: Decimal;
   /** The most that any option holds: the scale that their pack bars share. */
   scale: Decimal;
   options: Option[];
@@ -30,16 +30,28 @@ export const rank = (quantity: Decimal, quotes: readonly Quote[]): QuoteCover[] 
     .map((quote) => ({ quote, ...cover(quantity, quote) }))
     .sort((a, b) => a.cost.cmp(b.cost) || a.surplus.cmp(b.surplus));
 
+/** Several packs at no price are most likely one leftover, and so no real offer. */
+export const isLeftover = ({ quote, packs }: QuoteCover): boolean =>
+  quote.packPrice === 0 && packs > 1;
+
+/** The ranking that the app recommends from. */
+export const rankOffers = (quantity: Decimal, quotes: readonly Quote[]): QuoteCover[] =>
+  rank(quantity, quotes).filter((offer) => !isLeftover(offer));
+
+/** Those of a ranking that tie for its first place. */
+export const cheapestOf = <Offer extends Cover>(ranked: readonly Offer[]): Offer[] =>
+  ranked.filter(({ cost }) => ranked[0]?.cost.eq(cost));
+
 export function compare(need: Need, quotes: readonly Quote[]): Comparison {
-  const needed = neededFor(need);
-  const ranked = rank(needed, quotes);
+  const toBuy = toBuyFor(need);
+  const ranked = rank(toBuy, quotes);
   const lowest = ranked[0]?.cost ?? ZERO;
-  const cheapest = ranked.filter(({ cost }) => cost.eq(lowest));
+  const cheapest = cheapestOf(ranked);
   const basis = unitBasis(quotes);
 
   return {
-    needed,
-    scale: ranked.reduce((most, { held }) => max(most, held), needed),
+    toBuy,
+    scale: ranked.reduce((most, { held }) => max(most, held), toBuy),
     options: ranked.map((option) => ({
       ...option,
       unitPrice: unitPriceOf(option.quote, basis),

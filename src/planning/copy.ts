@@ -36,7 +36,16 @@ export function copyOf(
     for (const photo of photos) {
       copy.images.push({ ...photo, id: newId(), ownerType: 'material', ownerId: materialId });
     }
-    copy.materials.push({ ...material, id: materialId, projectId: project.id, selectedQuoteId });
+    copy.materials.push({
+      ...material,
+      id: materialId,
+      projectId: project.id,
+      selectedQuoteId,
+      // A leftover is used once.
+      alreadyHave: null,
+      isTicked: false,
+      hasEnough: false,
+    });
   }
   return copy;
 }

@@ -15,6 +15,8 @@ export const max = (a: Numeric, b: Numeric): Decimal => decimal(decimal(a).gte(b
 
 const ROUNDING = { down: Big.roundDown, nearest: Big.roundHalfUp, up: Big.roundUp };
 
+export type Rounding = keyof typeof ROUNDING;
+
 // big.js reads a division's precision from the constructor, so division gets one of its own.
 const Quotient = Big();
 
@@ -23,7 +25,7 @@ export function divide(
   dividend: Numeric,
   divisor: Numeric,
   decimals: number,
-  rounding: keyof typeof ROUNDING,
+  rounding: Rounding,
 ): Decimal {
   Quotient.DP = decimals;
   Quotient.RM = ROUNDING[rounding];

@@ -8,6 +8,7 @@ export interface NumberRule {
 }
 
 export const QUANTITY: NumberRule = { decimals: 4, max: 1e9, allowsZero: false };
+export const IN_HAND: NumberRule = { ...QUANTITY, allowsZero: true };
 export const MONEY: NumberRule = { decimals: 2, max: 1e9, allowsZero: true };
 export const WASTE: NumberRule = { decimals: 2, max: 100, allowsZero: true };
 export const PACKS: NumberRule = { decimals: 0, max: 1e6, allowsZero: false };

@@ -1,7 +1,7 @@
-import { decimal, divide, max, ZERO, type Decimal } from './decimal';
+import { decimal, divide, max, ZERO, type Decimal, type Numeric } from './decimal';
 import type { Material, Quote } from './records';
 
-export type Need = Pick<Material, 'requiredQty' | 'wastePct'>;
+export type Need = Pick<Material, 'requiredQty' | 'wastePct' | 'alreadyHave'>;
 export type Pack = Pick<Quote, 'packSize' | 'packPrice'>;
 
 /** What it takes to cover a quantity with whole packs of one size. */
@@ -18,6 +18,16 @@ export const TOLERANCE = decimal('1e-9');
 
 export const neededFor = ({ requiredQty, wastePct }: Need): Decimal =>
   decimal(wastePct).times(0.01).plus(1).times(requiredQty);
+
+/** What is still missing of the wanted quantity. A gap within the tolerance is none. */
+export function shortOf(wanted: Decimal, had: Numeric): Decimal {
+  const gap = wanted.minus(had);
+  return gap.gt(wanted.times(TOLERANCE)) ? gap : ZERO;
+}
+
+/** The need less what is already in hand. Packs, cost, surplus and shortage all start from this. */
+export const toBuyFor = (need: Need): Decimal =>
+  need.alreadyHave ? shortOf(neededFor(need), need.alreadyHave) : neededFor(need);
 
 /** ceil(quantity ÷ packSize − tolerance), and at least one for any quantity above zero. */
 export function packsFor(quantity: Decimal, packSize: number): number {
@@ -46,14 +56,14 @@ export interface OneFewer {
 
 /** What leaving out the last pack would mean. Null when it is the only one. */
 export function withOneFewer(need: Need, packSize: number): OneFewer | null {
-  const needed = neededFor(need);
-  const packs = packsFor(needed, packSize) - 1;
+  const toBuy = toBuyFor(need);
+  const packs = packsFor(toBuy, packSize) - 1;
   if (packs < 1) return null;
   const held = decimal(packSize).times(packs);
-  const spare = held.minus(need.requiredQty);
+  const spare = held.plus(need.alreadyHave ?? 0).minus(need.requiredQty);
   return {
     packs,
-    shortage: needed.minus(held),
+    shortage: toBuy.minus(held),
     coversWastePct: spare.gte(0) ? divide(spare.times(100), need.requiredQty, 2, 'down') : null,
   };
 }

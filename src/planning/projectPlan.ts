@@ -1,7 +1,7 @@
 import { decimal, max, sum, ZERO, type Decimal } from './decimal';
+import { quantityOf } from './ledger';
 import { groupBy } from './lists';
 import { figuresOf, type MaterialFigures } from './materialFigures';
-import { quantityOf } from './progress';
 import type { Project, ProjectEntry, PurchaseEntry } from './records';
 
 /** Materials with no selected quote count in `unplanned` alone. */
@@ -49,7 +49,7 @@ function totalsOf(
     stillToBuy,
     forecast,
     forecastOverBudget: budget === null ? ZERO : max(ZERO, forecast.minus(budget)),
-    unplanned: materials.length - choices.length,
+    unplanned: materials.filter(({ isUnplanned }) => isUnplanned).length,
   };
 }
 

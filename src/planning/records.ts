@@ -12,7 +12,7 @@ export type PhotoOwner = output<typeof schemas.photoOwner>;
 
 export type ProjectInput = output<typeof schemas.projectFields>;
 export type MaterialInput = output<typeof schemas.materialFields>;
-export type QuoteInput = output<typeof schemas.quoteFields>;
+export type QuoteInput = output<typeof schemas.quoteInput>;
 export type LineInput = output<typeof schemas.lineFields>;
 export type PurchaseInput = output<typeof schemas.purchaseInput>;
 

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { decimal } from './decimal';
 import { STATUSES } from './lifecycle';
 import { MAX_LENGTH } from './limits';
-import { faultIn, MONEY, PACKS, QUANTITY, WASTE, type NumberRule } from './numberRules';
+import { faultIn, IN_HAND, MONEY, PACKS, QUANTITY, WASTE, type NumberRule } from './numberRules';
 import { Refusal } from './Refusal';
 
 /** Trimmed text. It is required when there is a message for leaving it blank. */
@@ -56,8 +56,11 @@ export const projectRecord = z.object({
 export const materialFields = z.object({
   name: text(MAX_LENGTH.name, 'Enter a name for the material'),
   requiredQty: number(QUANTITY),
+  /** The sum that gave the required quantity, in the app's own spelling. */
+  requiredSum: z.nullable(text(MAX_LENGTH.sum)),
   unit: text(MAX_LENGTH.unit, 'Enter a unit, such as kg'),
   wastePct: number(WASTE),
+  alreadyHave: z.nullable(number(IN_HAND)),
   notes: text(MAX_LENGTH.note),
 });
 export const materialRecord = z.object({
@@ -66,6 +69,10 @@ export const materialRecord = z.object({
   ...materialFields.shape,
   selectedQuoteId: z.nullable(id),
   sortOrder: z.int(),
+  /** In the trolley. */
+  isTicked: z.boolean(),
+  /** The user has closed its shortage. */
+  hasEnough: z.boolean(),
 });
 
 export const quoteFields = z.object({
@@ -77,6 +84,8 @@ export const quoteFields = z.object({
 export const quoteRecord = z.object({ id, materialId: id, ...quoteFields.shape });
 
 export const purchaseFields = z.object({
+  /** A return's amount and packs are stored positive too. */
+  kind: z.enum(['purchase', 'return']),
   date: z.iso.date('Choose a date'),
   store: text(MAX_LENGTH.store),
   amountPaid: number(MONEY),
@@ -111,6 +120,7 @@ export const photoOwner = z.extend(z.pick(photoRecord, { ownerType: true, ownerI
   projectId: id,
 });
 
+export const quoteInput = z.extend(quoteFields, { selects: z.boolean() });
 export const purchaseInput = z.extend(purchaseFields, { lines: z.array(lineFields) });
 
 /** The value as the schema reads it. Refuses with the first fault. */

@@ -20,6 +20,7 @@ import type {
   ProjectInput,
   Purchase,
   PurchaseInput,
+  Quote,
   QuoteInput,
 } from '@/planning/records';
 import type { Drafts } from './drafts';
@@ -97,11 +98,19 @@ export function createActions(
       change(projectId, (tx) => deleteMaterial(tx, projectId, id)).finally(sweep),
 
     async saveQuote(material: Material, input: QuoteInput, id = database.newId()) {
-      await change(material.projectId, (tx) => saveQuote(tx, material, id, input));
+      await change(material.projectId, async (tx) => {
+        await saveQuote(tx, material, id, input);
+        if (input.selects) await selectQuote(tx, material, id);
+      });
       return id;
     },
     selectQuote: (material: Material, id: string | null) =>
       change(material.projectId, (tx) => selectQuote(tx, material, id)),
+    selectQuotes: (projectId: string, quotes: readonly Quote[]) =>
+      change(projectId, async (tx) => {
+        for (const quote of quotes)
+          await selectQuote(tx, { projectId, id: quote.materialId }, quote.id);
+      }),
     deleteQuote: (material: Material, id: string) =>
       change(material.projectId, (tx) => deleteQuote(tx, material, id)),
 

@@ -87,8 +87,11 @@ export const textSizes = {
 /** Sizes with no line height of their own: one would put an input's text off centre on iOS. */
 export const bareTextSizes = { ring: 11, pill: 14, field: 16, count: 18, amount: 38 };
 
+/** The most room that this many digits take at a font size, in any weight. */
+export const digitsWidth = (count: number, fontSize: number): number => count * fontSize * 0.65;
+
 /** Steps of 4 points that Tailwind's own scale lacks. */
-export const extraSpacingSteps = [0.75, 4.5, 9.5, 11.5, 12.5, 13, 30, 76];
+export const extraSpacingSteps = [0.75, 3.25, 4.5, 9.5, 11.5, 12.5, 13, 30, 76];
 
 export const radii = {
   sliver: 2,

@@ -2,7 +2,8 @@ import { Buffer } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import { Cancelled } from '@/backup/job';
 import { fileOf } from '../fakes/backupPicker';
-import { unwatched, startApp, startWithBathroom } from '../support/app';
+import { startApp, startWithBathroom, unwatched } from '../support/app';
+import { inSchema2 } from '../support/inputs';
 
 const FORMAT_1 = readFileSync('test/fixtures/format-1.backup.json', 'utf8');
 const backup = JSON.parse(FORMAT_1);
@@ -40,7 +41,7 @@ test.each(
   await app.restore(content);
   const { formatVersion, appSchema, exportedAt, images, ...lists } = backup;
   expect(await app.records()).toEqual({
-    ...lists,
+    ...inSchema2(lists),
     images: images.map(({ data, sha256, ...image }) => ({ ...image, fileName: `${sha256}.jpg` })),
   });
   for (const { sha256, data } of images) {

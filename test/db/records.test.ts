@@ -4,9 +4,13 @@ import { insertRecords, readRecords } from '@/db/services/records';
 import household from '../../dev/sample/household.backup.json';
 import { nodeCrypto } from '../fakes/crypto';
 import { memorySqlite } from '../fakes/sqlite';
+import { inSchema2 } from '../support/inputs';
 
 const { formatVersion, appSchema, exportedAt, ...lists } = household;
-const records = { ...lists, images: lists.images.map(({ data, sha256, ...image }) => image) };
+const records = {
+  ...inSchema2(lists),
+  images: lists.images.map(({ data, sha256, ...image }) => image),
+};
 
 async function withHousehold() {
   const database = await openDatabase(await memorySqlite(), nodeCrypto.newId);

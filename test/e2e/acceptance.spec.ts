@@ -145,7 +145,7 @@ test('the core job can be done by keyboard alone', async ({ app, page: { keyboar
   await reach(app.button('New project'));
   await typeInto('Name', 'Bathroom', 'eur', '');
   await reach(app.button('Add material'));
-  await typeInto('Name', 'Tile adhesive', '23', 'kg', '10');
+  await typeInto('Name', 'Tile adhesive', 'kg', '23', '10');
   await reach(app.button('Add quote'));
   await typeInto('Store or brand', 'Small bag', '5', '8');
   await reach(app.role('radio', /^Small bag/));

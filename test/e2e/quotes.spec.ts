@@ -12,7 +12,8 @@ test("one more quote starts from a store's chip, and is previewed as it is typed
   await expect(app.field('Pack size')).toBeFocused();
   await app.fill({ 'Pack size': 10, 'Pack price': '€ 15,50' });
   await expect(app.text('3 packs · 4.7 kg surplus')).toBeVisible();
-  await expect(app.text('€1.55 per kg · €1.50 less than Small bag')).toBeVisible();
+  await expect(app.text('€1.55 per kg')).toBeVisible();
+  await expect(app.figure('€1.50 less')).toHaveText('than Small bag, for this job');
   await app.save();
   await expect(app.text('Big bag (10 kg) is €1.50 cheaper for this job.')).toBeVisible();
 });
@@ -51,9 +52,9 @@ test('bad input says what to type, keeps the text and keeps Save disabled', asyn
   await app.field('Pack size').press('Enter');
   await expect(message).toContainText('Enter a number above 0');
 
-  await app.fill({ 'Pack size': '12 1/2' });
+  await app.fill({ 'Pack size': '1.2.3' });
   await expect(message).toContainText('Enter a number, such as 2.5');
-  await expect(app.field('Pack size')).toHaveValue('12 1/2');
+  await expect(app.field('Pack size')).toHaveValue('1.2.3');
 
   await app.fill({ 'Pack size': '1,200' });
   await expect(message).toContainText('Which do you mean?');
@@ -78,7 +79,7 @@ test('leaving a changed form asks first, and Back never returns to a saved one',
   await app.tap('Close', 'Cancel');
   await expect(app.field('Unit')).toHaveValue('lb');
   await app.tap('Close', 'Discard');
-  await expect(app.figure('Needed')).toHaveText('25.3 kg');
+  await expect(app.text('needed: 23 kg + 10% waste')).toBeVisible();
   await app.tap('Edit', 'Close', 'Back', 'Back');
   await expect(app.role('heading', 'Projects')).toBeVisible();
 });

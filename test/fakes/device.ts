@@ -16,6 +16,7 @@ export async function fakeDevice({ sqlite, files = memoryFiles() } = {}) {
     backupPicker: fakeBackupPicker(files.cache),
     pages: fakePages('loaded'),
     regionCurrency: () => 'EUR',
+    decimalMark: () => '.',
     playHaptic: jest.fn(),
     onBackKey: () => () => {},
   };

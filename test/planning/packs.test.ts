@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { decimal } from '@/planning/decimal';
+import { percentBought } from '@/planning/materialFigures';
 import { cover, neededFor, packsFor, withOneFewer } from '@/planning/packs';
-import { percentBought } from '@/planning/progress';
 import published from '../fixtures/published-examples.json';
 import { quantity, waste } from '../support/arbitraries';
 import { aJob, aQuote, SEEDED } from '../support/inputs';

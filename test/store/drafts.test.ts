@@ -1,5 +1,5 @@
 import { resumedValues } from '@/planning/drafts';
-import { purchaseForm, purchaseValues } from '@/planning/input/purchaseForm';
+import { purchaseForm } from '@/planning/input/purchaseForm';
 import { startApp, startWithBathroom } from '../support/app';
 import { aJob, aMaterial, aProject, aPurchase, aQuote } from '../support/inputs';
 
@@ -69,7 +69,9 @@ test('a resumed form keeps what still fits the data', () => {
   const { plan } = aJob();
   const line = { materialId: 'm', quoteId: 'gone', packsBought: '2', packSize: '5', linePrice: '' };
   const typed = { store: 'Yard', note: 7, lines: [line, { ...line, materialId: 'gone' }, null] };
-  expect(purchaseForm(plan).refit(resumedValues(purchaseValues(), typed))).toMatchObject({
+  expect(
+    purchaseForm(plan).refit(resumedValues(purchaseForm(plan).start('.'), typed)),
+  ).toMatchObject({
     store: 'Yard',
     note: '',
     lines: [{ ...line, quoteId: null }],

@@ -79,6 +79,20 @@ test('a copy has the plan in its order, its own selection and no purchases', asy
   expect(copy.purchases).toEqual([]);
 });
 
+test('a copy keeps a material’s sum, and leaves its leftover out', async () => {
+  const { actions, plan, projectId, material } = await startWithBathroom();
+  await actions.saveMaterial(
+    projectId,
+    aMaterial({ requiredSum: '20 + 3', alreadyHave: 4 }),
+    material.id,
+  );
+  expect(plan(projectId).project.status).toBe('planning');
+  expect(plan(await actions.copyProject(projectId)).materials[0].material).toMatchObject({
+    requiredSum: '20 + 3',
+    alreadyHave: null,
+  });
+});
+
 test('a long name is shortened so that its copy fits', async () => {
   const { actions, plan, projectId } = await startWithBathroom();
   await actions.saveProject(aProject({ name: '🧱'.repeat(80) }), projectId);

@@ -19,7 +19,8 @@ export const aMaterial = (fields = {}) => ({
   unit: 'kg',
   wastePct: 10,
   notes: '',
-  photos: [],
+  requiredSum: null,
+  alreadyHave: null,
   ...fields,
 });
 
@@ -31,13 +32,20 @@ export const aQuote = (packSize, packPrice, label = 'Store') => ({
   note: '',
 });
 
+/** Reads `size@price` or `size@price@label`. Labels are A, B and C unless given. */
+export const quotesOf = (packs) =>
+  packs.split(' ').map((pack, index) => {
+    const [size, price, label = 'ABCDEF'[index]] = pack.split('@');
+    return aQuote(Number(size), Number(price), label);
+  });
+
 export const aPurchase = (fields = {}) => ({
+  kind: 'purchase',
   date: '2027-01-05',
   store: '',
   amountPaid: 0,
   note: '',
   lines: [],
-  photos: [],
   ...fields,
 });
 
@@ -49,7 +57,23 @@ export const aLine = (materialId, packsBought, packSize, quoteId = null) => ({
   linePrice: null,
 });
 
-/** A project of one material. `selected` is an index into the quotes, and `bought` lists [packs, size]. */
+/** What schema 2 adds to the records of schema 1. */
+export const inSchema2 = (lists) => ({
+  ...lists,
+  materials: lists.materials.map((row) => ({
+    ...row,
+    requiredSum: null,
+    alreadyHave: null,
+    isTicked: false,
+    hasEnough: false,
+  })),
+  batches: lists.batches.map((row) => ({ ...row, kind: 'purchase' })),
+});
+
+/**
+ * A project of one material. `need` is [required, waste, already have], `selected` an index into
+ * the quotes, and `bought` lists [packs, size].
+ */
 export function aJob({
   need = [23, 10],
   unit = 'kg',
@@ -60,11 +84,12 @@ export function aJob({
   budget = null,
   status = 'planning',
 } = {}) {
-  const [requiredQty, wastePct] = need;
+  const [requiredQty, wastePct, alreadyHave = null] = need;
   const material = aMaterial({
     id: 'm',
     requiredQty,
     wastePct,
+    alreadyHave,
     unit,
     quotes,
     selectedQuoteId: quotes[selected]?.id ?? null,

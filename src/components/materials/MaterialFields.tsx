@@ -1,15 +1,15 @@
+import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { materialRules, type MaterialValues } from '@/planning/input/materialForm';
-import { readNumber } from '@/planning/input/readNumber';
-import { neededFor } from '@/planning/packs';
+import { readNumbers } from '@/planning/input/form';
+import { materialRules, requiredTextIn, type MaterialValues } from '@/planning/input/materialForm';
+import { neededFor, toBuyFor } from '@/planning/packs';
+import type { Material } from '@/planning/records';
 import { formatQuantity } from '@/planning/wording/format';
-import { NumberField } from '../numbers/NumberField';
+import { FieldPair, NumberField } from '../numbers/NumberField';
 import { ChipRow } from '../ui/Chip';
-import { FieldPair } from '../ui/form/FieldPair';
 import { Suggestions } from '../ui/form/Suggestions';
 import { TextField } from '../ui/form/TextField';
-import type { Form } from '../ui/form/useField';
+import { AS_TYPED, type Form } from '../ui/form/useField';
 import { Notice } from '../ui/Notice';
 
 const UNITS = ['m²', 'kg', 'L', 'm', 'pcs', 'ft²', 'gal', 'ft', 'lb', 'ml', 'm³'];
@@ -17,30 +17,52 @@ const WASTE_ALLOWANCES = ['0', '5', '10', '15'];
 
 interface MaterialFieldsProps {
   form: Form<MaterialValues>;
-  /** The unit that the material's quotes and purchases were entered in, if it has any. */
-  unitInUse?: string;
+  saved?: Material;
+  /** Whether any quote or purchase was entered in the saved unit. */
+  hasPacks: boolean;
 }
 
 function NeedPreview({ form, unit }: Pick<MaterialFieldsProps, 'form'> & { unit: string }) {
-  const [quantityText, wasteText] = useWatch({
+  const [required, waste, have] = useWatch({
     control: form.control,
-    name: ['requiredQty', 'wastePct'],
+    name: ['requiredQty', 'wastePct', 'alreadyHave'],
   });
-  const requiredQty = readNumber(quantityText, materialRules(unit).requiredQty).value;
-  const wastePct = readNumber(wasteText, materialRules(unit).wastePct).value;
-  if (requiredQty === undefined || wastePct === undefined) return null;
-  const needed = formatQuantity(neededFor({ requiredQty, wastePct }), unit).trim();
-  return (
-    <Notice
-      tone="accent"
-      icon="calculator-outline"
-      title={`${needed} needed, ${wastePct > 0 ? 'with' : 'without'} waste`}
-    />
+  const { requiredQty, wastePct, alreadyHave } = readNumbers(
+    { requiredQty: required, wastePct: waste, alreadyHave: have },
+    materialRules(unit),
+    form.decimalMark,
   );
+  if (!requiredQty || typeof wastePct !== 'number' || alreadyHave === undefined) return null;
+
+  const need = { requiredQty, wastePct, alreadyHave };
+  const needed = `${formatQuantity(neededFor(need), unit)} needed${wastePct > 0 ? ' with waste' : ''}`;
+  const words = alreadyHave
+    ? {
+        title: `${formatQuantity(toBuyFor(need), unit)} to buy`,
+        text: `${needed}, less ${formatQuantity(alreadyHave, unit)}`,
+      }
+    : { title: needed };
+  return <Notice tone="accent" icon="calculator-outline" {...words} />;
 }
 
-export function MaterialFields({ form, unitInUse }: MaterialFieldsProps) {
+export function MaterialFields({ form, saved, hasPacks }: MaterialFieldsProps) {
   const unit = useWatch({ control: form.control, name: 'unit' }).trim();
+  const rules = materialRules(unit);
+
+  // The saved quantity follows the unit for as long as it is left untouched.
+  const savedText = saved && requiredTextIn(unit, saved, form.decimalMark);
+  const shownText = useRef(savedText);
+  useEffect(() => {
+    if (
+      savedText &&
+      savedText !== shownText.current &&
+      form.getValues('requiredQty') === shownText.current
+    ) {
+      form.setValue('requiredQty', savedText, AS_TYPED);
+    }
+    shownText.current = savedText;
+  }, [form, savedText]);
+
   return (
     <>
       <TextField
@@ -48,30 +70,23 @@ export function MaterialFields({ form, unitInUse }: MaterialFieldsProps) {
         name="name"
         label="Name"
         placeholder="Floor tiles, primer…"
-        next="requiredQty"
+        next="unit"
         autoFocus
       />
-      <FieldPair>
-        <NumberField
-          form={form}
-          name="requiredQty"
-          label="Required quantity"
-          rule={materialRules(unit).requiredQty}
-          next="unit"
-        />
-        <TextField
-          form={form}
-          name="unit"
-          label="Unit"
-          next="wastePct"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      </FieldPair>
-      <ChipRow>
-        <Suggestions form={form} name="unit" options={UNITS} />
-      </ChipRow>
-      {!!unitInUse && !!unit && unit !== unitInUse && (
+      <TextField
+        form={form}
+        name="unit"
+        label="Unit"
+        next="requiredQty"
+        autoCapitalize="none"
+        autoCorrect={false}
+        beside={
+          <ChipRow isBesideField>
+            <Suggestions form={form} name="unit" options={UNITS} next="requiredQty" />
+          </ChipRow>
+        }
+      />
+      {hasPacks && !!unit && unit !== saved?.unit && (
         <Notice
           tone="warning"
           icon="warning-outline"
@@ -80,17 +95,35 @@ export function MaterialFields({ form, unitInUse }: MaterialFieldsProps) {
       )}
       <NumberField
         form={form}
-        name="wastePct"
-        label="Waste allowance"
-        rule={materialRules(unit).wastePct}
-        suffix="%"
-        selectTextOnFocus
-        beside={
-          <View className="max-w-full flex-row flex-wrap gap-1.5">
-            <Suggestions form={form} name="wastePct" options={WASTE_ALLOWANCES} suffix="%" />
-          </View>
-        }
+        name="requiredQty"
+        label="Required quantity"
+        placeholder="A number, or a sum"
+        rule={rules.requiredQty}
+        next="wastePct"
       />
+      <FieldPair>
+        <NumberField
+          form={form}
+          name="wastePct"
+          label="Waste allowance"
+          rule={rules.wastePct}
+          suffix="%"
+          next="alreadyHave"
+          selectTextOnFocus
+          isPaired
+        />
+        <NumberField
+          form={form}
+          name="alreadyHave"
+          label="Already have"
+          placeholder="None"
+          rule={rules.alreadyHave}
+          isPaired
+        />
+      </FieldPair>
+      <ChipRow>
+        <Suggestions form={form} name="wastePct" options={WASTE_ALLOWANCES} suffix="%" />
+      </ChipRow>
       <NeedPreview form={form} unit={unit} />
       <TextField form={form} name="notes" label="Notes" placeholder="Optional" multiline />
     </>

@@ -1,36 +1,35 @@
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import type { MaterialFigures } from '@/planning/materialFigures';
-import { percentBought } from '@/planning/progress';
-import { formatExact, formatQuantity } from '@/planning/wording/format';
-import { describeGap } from '@/planning/wording/phrases';
+import { percentBought, type MaterialFigures } from '@/planning/materialFigures';
+import { formatQuantity } from '@/planning/wording/format';
+import { describeGap, describeNeed } from '@/planning/wording/phrases';
+import { Badge } from '../ui/Badge';
 import { Figure } from '../ui/Figure';
-import { ProgressRing } from '../ui/ProgressRing';
-import { Lead, Spread } from '../ui/Spread';
-import { Caption } from '../ui/Text';
+import { Meter } from '../ui/Meter';
+import { Spread } from '../ui/Spread';
+import { Caption, Span } from '../ui/Text';
 
-/** How much is needed, beside how much of it is bought. */
-export function MaterialNeed({ figures }: { figures: MaterialFigures }) {
-  const { unit, requiredQty, wastePct } = figures.material;
+interface MaterialNeedProps extends PropsWithChildren {
+  figures: MaterialFigures;
+}
+
+/** How much there is to buy, over how much of it is bought. Its child is what can be done about that. */
+export function MaterialNeed({ figures, children }: MaterialNeedProps) {
+  const { material, toBuy, purchased } = figures;
   return (
-    <Spread className="gap-y-1 pb-1">
-      <View accessible className="max-w-full">
-        <Caption>Needed</Caption>
-        <Figure>{formatQuantity(figures.needed, unit)}</Figure>
-        <Caption>
-          {wastePct > 0
-            ? `${formatQuantity(requiredQty, unit)} + ${formatExact(wastePct)}% waste`
-            : 'No waste allowance'}
-        </Caption>
+    <View>
+      <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-3 pb-1.5">
+        <Figure>{formatQuantity(toBuy, material.unit)}</Figure>
+        <Caption>{describeNeed(material)}</Caption>
       </View>
-      <Lead className="flex-row items-center gap-2.5">
-        <View accessible className="flex-1">
-          <Caption weight="semibold" color="ink" className="text-right">
-            {formatQuantity(figures.purchased, unit)} bought
-          </Caption>
-          <Caption className="text-right">{describeGap(figures)}</Caption>
-        </View>
-        <ProgressRing percent={percentBought(figures)} />
-      </Lead>
-    </Spread>
+      <Meter fills={[{ share: percentBought(figures) / 100, className: 'bg-accent' }]} />
+      <Spread className="-mb-2 min-h-11">
+        <Caption className="py-1">
+          <Span>{formatQuantity(purchased, material.unit)} bought</Span> · {describeGap(figures)}
+        </Caption>
+        {figures.isUnplanned && <Badge label="Not planned" tone="warning" />}
+        {children}
+      </Spread>
+    </View>
   );
 }

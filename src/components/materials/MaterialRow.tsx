@@ -1,24 +1,13 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { betterSwitch, type MaterialFigures } from '@/planning/materialFigures';
-import { percentBought } from '@/planning/progress';
-import { formatCount, formatMoney, formatQuantity } from '@/planning/wording/format';
-import { describeGap, describeSwitch } from '@/planning/wording/phrases';
+import { betterSwitch, percentBought, type MaterialFigures } from '@/planning/materialFigures';
+import { formatMoney, formatQuantity } from '@/planning/wording/format';
+import { describeChoice, describeGap, describeSwitch } from '@/planning/wording/phrases';
 import { Badge } from '../ui/Badge';
 import { Pressable } from '../ui/Pressable';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Lead, Spread } from '../ui/Spread';
 import { Caption, Span, Text } from '../ui/Text';
-
-function describeChoice({ material: { quotes, unit }, choice }: MaterialFigures): string {
-  if (choice) {
-    return `${formatCount(choice.packs, 'pack')} × ${formatQuantity(choice.quote.packSize, unit)} · ${choice.quote.label}`;
-  }
-  if (quotes.length === 0) return 'Add a quote to price it';
-  return quotes.length === 1
-    ? 'Select its quote'
-    : `Choose one of ${formatCount(quotes.length, 'quote')}`;
-}
 
 interface MaterialRowProps {
   figures: MaterialFigures;
@@ -54,9 +43,9 @@ export const MaterialRow = memo(function MaterialRow({
               </Span>
             </Text>
           </Lead>
-          {choice ? (
+          {!figures.isUnplanned ? (
             <Text size="row" weight="bold">
-              {formatMoney(choice.cost, currency)}
+              {formatMoney(choice?.cost ?? 0, currency)}
             </Text>
           ) : (
             <Caption weight="semibold" color="warning">
@@ -64,9 +53,13 @@ export const MaterialRow = memo(function MaterialRow({
             </Caption>
           )}
         </Spread>
-        <Caption>{describeChoice(figures)}</Caption>
+        {!(isReadOnly && figures.isUnplanned) && <Caption>{describeChoice(figures)}</Caption>}
         <Spread>
-          <Caption>{formatQuantity(purchased, material.unit)} bought</Caption>
+          <Caption>
+            {!!material.alreadyHave &&
+              `${formatQuantity(material.alreadyHave, material.unit)} in hand · `}
+            {formatQuantity(purchased, material.unit)} bought
+          </Caption>
           <Badge label={describeGap(figures)} tone={isCovered ? 'accent' : shortTone} />
         </Spread>
         {better && (

@@ -1,8 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { currencyName, suggestCurrencies } from '@/planning/input/currencies';
+import { currencyName, searchCurrencies, suggestCurrencies } from '@/planning/input/currencies';
 import { projectRules, type ProjectValues } from '@/planning/input/projectForm';
 import type { ProjectPlan } from '@/planning/projectPlan';
-import { currencySymbol } from '@/planning/wording/format';
 import { NumberField } from '../numbers/NumberField';
 import { ChipRow } from '../ui/Chip';
 import { Suggestions } from '../ui/form/Suggestions';
@@ -40,7 +39,7 @@ export function ProjectFields({ form, plan }: ProjectFieldsProps) {
         label="Currency"
         next="budget"
         suffix={name}
-        minLength={3}
+        isUnfinished={!name && searchCurrencies(code).length > 0}
         readOnly={isLocked}
         autoCapitalize="characters"
         autoCorrect={false}
@@ -70,7 +69,6 @@ export function ProjectFields({ form, plan }: ProjectFieldsProps) {
         label="Budget"
         placeholder="Optional"
         rule={projectRules(code).budget}
-        prefix={name && currencySymbol(code)}
       />
     </>
   );

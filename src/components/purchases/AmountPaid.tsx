@@ -1,18 +1,18 @@
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import type { Decimal } from '@/planning/decimal';
 import { purchaseRules, type PurchaseValues, type ReadLine } from '@/planning/input/purchaseForm';
 import { describeLinePrices } from '@/planning/input/purchaseLines';
-import { moneyText } from '@/planning/input/readNumber';
 import { currencySymbol, formatMoney } from '@/planning/wording/format';
 import { moreOrLess } from '@/planning/wording/phrases';
 import { usePalette } from '@/theme/usePalette';
-import { NumberMessage } from '../numbers/NumberMessage';
+import { NumberMessage, SumResult } from '../numbers/NumberMessage';
 import { useNumberField } from '../numbers/useNumberField';
 import { Button } from '../ui/Button';
 import { edgeOf } from '../ui/form/FieldBox';
+import { GrowingInput } from '../ui/form/GrowingInput';
 import type { Form } from '../ui/form/useField';
 import { Icon } from '../ui/Icon';
-import { Caption, TABULAR, Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 
 interface AmountPaidProps {
   form: Form<PurchaseValues>;
@@ -32,29 +32,29 @@ export function AmountPaid({ form, typedLines, estimate, currency, autoFocus }: 
     next: 'store',
   });
   const palette = usePalette();
-  const paid = field.value;
+  const paid = field.reading.value;
   const difference = paid === undefined ? undefined : estimate?.neg().plus(paid);
   const linePrices = describeLinePrices(typedLines, paid, currency);
   const symbol = currencySymbol(currency);
   const isLong = symbol.length + field.input.value.length > 10;
   return (
-    <View className={`rounded-card bg-card ${edgeOf(field.isFocused, !!field.message)}`}>
+    <View className={`rounded-card bg-card ${edgeOf(field.isFocused, !!field.fault)}`}>
       <View className="gap-1 px-3.5 py-2.5">
         <Caption weight="semibold">Amount paid</Caption>
         <View className="flex-row items-center gap-2">
           <Text size={isLong ? 'heading' : 'display'} weight="bold" color="muted">
             {symbol}
           </Text>
-          <TextInput
+          <GrowingInput
             {...field.input}
-            aria-invalid={!!field.message}
+            aria-invalid={!!field.fault}
             autoFocus={autoFocus}
-            placeholder={field.message ? '' : '0.00'}
+            placeholder={field.fault ? '' : '0.00'}
             placeholderTextColor={palette.edge}
-            className={`min-h-12 min-w-10 flex-1 p-0 font-bold text-ink outline-none ${isLong ? 'text-count' : 'text-amount'}`}
-            style={TABULAR}
+            className={`min-h-12 font-bold ${isLong ? 'py-3.25 text-count' : 'py-0 text-amount'}`}
           />
         </View>
+        <SumResult field={field} />
         <NumberMessage field={field} />
         {estimate && (
           <View className="flex-row flex-wrap items-center gap-x-2">
@@ -69,7 +69,7 @@ export function AmountPaid({ form, typedLines, estimate, currency, autoFocus }: 
                   variant="tint"
                   isCompact
                   label={`Use quoted ${formatMoney(estimate, currency)}`}
-                  onPress={() => field.setText(moneyText(estimate))}
+                  onPress={() => field.setNumber(estimate)}
                 />
                 {difference && <Caption>{moreOrLess(difference, currency)} than quoted</Caption>}
               </>

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { lineRules, type PurchaseValues } from '@/planning/input/purchaseForm';
 import { fieldText } from '@/planning/input/readNumber';
 import type { MaterialEntry, Quote } from '@/planning/records';
-import { currencySymbol, withUnit } from '@/planning/wording/format';
-import { NumberField } from '../numbers/NumberField';
+import { withUnit } from '@/planning/wording/format';
+import { FieldPair, NumberField } from '../numbers/NumberField';
 import { NumberMessage } from '../numbers/NumberMessage';
 import { useNumberField } from '../numbers/useNumberField';
-import { FieldPair } from '../ui/form/FieldPair';
 import { AS_TYPED, type Form } from '../ui/form/useField';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
@@ -54,7 +53,11 @@ export const LineFields = memo(function LineFields({
   const quote = material.quotes.find(({ id }) => id === quoteId);
 
   function handleSwap(chosen: Quote | null) {
-    form.setValue(`${line}.packSize`, chosen ? fieldText(chosen.packSize) : packSize, AS_TYPED);
+    form.setValue(
+      `${line}.packSize`,
+      chosen ? fieldText(chosen.packSize, rules.packSize, form.decimalMark) : packSize,
+      AS_TYPED,
+    );
     form.setValue(`${line}.quoteId`, chosen?.id ?? null, AS_TYPED);
   }
 
@@ -91,7 +94,7 @@ export const LineFields = memo(function LineFields({
                 name={`${line}.packSize`}
                 label="Pack size"
                 rule={rules.packSize}
-                suffix={material.unit}
+                isPaired
               />
             )}
             {hasPrice && (
@@ -101,7 +104,7 @@ export const LineFields = memo(function LineFields({
                 label="Line price"
                 placeholder="All packs"
                 rule={rules.linePrice}
-                prefix={currencySymbol(currency)}
+                isPaired
                 autoFocus={wantsPrice}
               />
             )}

@@ -1,19 +1,19 @@
 import { TextInput, View } from 'react-native';
-import { fieldText } from '@/planning/input/readNumber';
 import { PACKS } from '@/planning/numberRules';
-import type { useNumberField } from '../numbers/useNumberField';
+import type { NumberFieldState } from '../numbers/useNumberField';
 import { IconButton } from '../ui/IconButton';
 import { TABULAR, Text } from '../ui/Text';
 
 interface PackStepperProps {
-  field: ReturnType<typeof useNumberField>;
+  field: NumberFieldState;
 }
 
 /** A pack count that can be stepped or typed. */
 export function PackStepper({
-  field: { value = 0, input, isFocused, message, setText },
+  field: { reading, input, isFocused, fault, setNumber },
 }: PackStepperProps) {
-  const step = (by: number) => setText(fieldText(Math.min(PACKS.max, value + by)));
+  const value = reading.value ?? 0;
+  const step = (by: number) => setNumber(Math.min(PACKS.max, value + by));
   const idleEdge = isFocused ? 'border-accent' : 'border-divider';
   return (
     <View className="max-w-full flex-row items-center gap-0.5">
@@ -27,7 +27,7 @@ export function PackStepper({
         onPress={() => step(-1)}
       />
       <View
-        className={`min-h-12 min-w-11 shrink justify-center border-b-2 ${message ? 'border-danger' : idleEdge}`}
+        className={`min-h-12 min-w-11 shrink justify-center border-b-2 ${fault ? 'border-danger' : idleEdge}`}
       >
         {/* An input does not grow with its text, so an unseen copy of the text gives it its width. */}
         <Text
@@ -41,7 +41,7 @@ export function PackStepper({
         </Text>
         <TextInput
           {...input}
-          aria-invalid={!!message}
+          aria-invalid={!!fault}
           selectTextOnFocus
           className="absolute h-full w-full p-0 text-center font-semibold text-count text-ink outline-none"
           style={TABULAR}

@@ -1,5 +1,10 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { readLines, type LineValues, type PurchaseValues } from '@/planning/input/purchaseForm';
+import {
+  lineValues,
+  readLines,
+  type NewLine,
+  type PurchaseValues,
+} from '@/planning/input/purchaseForm';
 import { figuresWithLines, quotedEstimate } from '@/planning/input/purchaseLines';
 import type { ProjectPlan } from '@/planning/projectPlan';
 import type { PurchaseEntry } from '@/planning/records';
@@ -22,14 +27,21 @@ interface PurchaseFieldsProps {
 export function PurchaseFields({ form, plan, purchase }: PurchaseFieldsProps) {
   const currency = plan.project.currencyCode;
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
-  const typedLines = readLines(useWatch({ control: form.control, name: 'lines' }), plan);
+  const typedLines = readLines(
+    useWatch({ control: form.control, name: 'lines' }),
+    plan,
+    form.decimalMark,
+  );
   const stores = storesOf(plan);
   const figuresById = figuresWithLines(typedLines, plan.materials, purchase?.lines ?? []);
   const scroll = useFormScroll();
 
-  function handleAdd(lines: LineValues[]) {
+  function handleAdd(lines: NewLine[]) {
     if (lines.length === 1) scroll?.holdStill();
-    append(lines, { shouldFocus: false });
+    append(
+      lines.map((line) => lineValues(line, form.decimalMark)),
+      { shouldFocus: false },
+    );
   }
 
   return (

@@ -55,7 +55,7 @@ export function PurchaseLines({
             form={form}
             index={index}
             material={after.material}
-            effect={describeEffect(after, after.material.unit)}
+            effect={describeEffect(after)}
             currency={currency}
             onRemove={onRemove}
           />

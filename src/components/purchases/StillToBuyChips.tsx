@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { LineValues } from '@/planning/input/purchaseForm';
+import type { NewLine } from '@/planning/input/purchaseForm';
 import { lineFor } from '@/planning/input/purchaseLines';
 import type { MaterialFigures } from '@/planning/materialFigures';
 import { formatExact } from '@/planning/wording/format';
@@ -19,7 +19,7 @@ interface StillToBuyChipsProps {
   /** Every material of the project, with the typed lines counted in. */
   materials: readonly MaterialFigures[];
   currency: string;
-  onAdd: (lines: LineValues[]) => void;
+  onAdd: (lines: NewLine[]) => void;
 }
 
 /** The ways to add lines to a purchase. */

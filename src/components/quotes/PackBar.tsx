@@ -31,6 +31,7 @@ export function PackBar({
   isHighlighted,
 }: PackBarProps) {
   const palette = usePalette();
+  if (packs === 0) return null;
   const blocks = packs > MOST_BLOCKS ? 1 : packs;
   const atNeed = { left: percent(share(needed, held)) };
   return (

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import type { Comparison, Option } from '@/planning/comparison';
+import type { Cover } from '@/planning/packs';
 import {
+  formatCount,
   formatExact,
   formatMoney,
   formatPer,
@@ -21,6 +23,8 @@ import { PackBar } from './PackBar';
 interface QuoteCardProps {
   option: Option;
   comparison: Comparison;
+  /** What is still short in this quote's packs, once part is bought. */
+  finish?: Cover & { isCheapest: boolean };
   unit: string;
   currency: string;
   isSelected: boolean;
@@ -52,10 +56,31 @@ function QuoteFigures({
   );
 }
 
+function ToFinish({ finish, currency }: Required<Pick<QuoteCardProps, 'finish' | 'currency'>>) {
+  const { packs, cost, isCheapest } = finish;
+  return (
+    <Spread
+      className={`mt-0.5 rounded-field px-2.5 py-1.5 ${isCheapest ? 'bg-accent-tint' : 'bg-page'}`}
+    >
+      {isCheapest ? (
+        <Caption weight="semibold" color="accent">
+          Cheapest to finish
+        </Caption>
+      ) : (
+        <Caption>To finish</Caption>
+      )}
+      <Caption weight="semibold" color={isCheapest ? 'accent' : 'ink'}>
+        {formatCount(packs, 'pack')} · {formatMoney(cost, currency)}
+      </Caption>
+    </Spread>
+  );
+}
+
 export function QuoteCard(props: QuoteCardProps) {
   const {
     option,
     comparison,
+    finish,
     unit,
     currency,
     isSelected,
@@ -104,11 +129,12 @@ export function QuoteCard(props: QuoteCardProps) {
         </View>
         <PackBar
           cover={option}
-          needed={comparison.needed}
+          needed={comparison.toBuy}
           scale={comparison.scale}
           isHighlighted={isSelected}
         />
         <QuoteFigures option={option} unit={unit} currency={currency} />
+        {finish && <ToFinish finish={finish} currency={currency} />}
         {!!quote.note && <Caption>{quote.note}</Caption>}
       </Pressable>
       {!isReadOnly && (
@@ -122,7 +148,9 @@ export function QuoteCard(props: QuoteCardProps) {
         />
       )}
       <Spread className="py-0.5">
-        {option.lowestCost && <Badge label="Lowest project cost" icon="trophy" tone="accent" />}
+        {option.lowestCost && option.packs > 0 && (
+          <Badge label="Lowest project cost" icon="trophy" tone="accent" />
+        )}
         {option.lowestUnitPrice && <Badge label="Lowest unit price" icon="pricetag" tone="info" />}
         <TextButton
           label="Show calculation"

@@ -1,25 +1,27 @@
-import { quoteRules } from '@/planning/input/quoteForm';
-import { neededFor } from '@/planning/packs';
-import { currencySymbol, formatQuantity } from '@/planning/wording/format';
-import { NumberField } from '../numbers/NumberField';
+import { isPartBought } from '@/planning/materialFigures';
+import { formatQuantity } from '@/planning/wording/format';
 import { ChipRow } from '../ui/Chip';
-import { FieldPair } from '../ui/form/FieldPair';
 import { Suggestions } from '../ui/form/Suggestions';
 import { TextField } from '../ui/form/TextField';
 import { Span, Text } from '../ui/Text';
-import { QuotePreview, type QuotePreviewProps } from './QuotePreview';
+import { PackFields, type PackFieldsProps } from './PackFields';
+import { QuotePreview } from './QuotePreview';
 
-interface QuoteFieldsProps extends QuotePreviewProps {
+interface QuoteFieldsProps extends PackFieldsProps {
+  quoteId: string;
   stores: readonly string[];
 }
 
-export function QuoteFields({ form, material, currency, quoteId, stores }: QuoteFieldsProps) {
-  const { name, unit } = material;
-  const rules = quoteRules(unit, currency);
+export function QuoteFields({ quoteId, stores, ...props }: QuoteFieldsProps) {
+  const { form, figures } = props;
+  const { name, unit, alreadyHave } = figures.material;
+  const [quantity, meaning] = isPartBought(figures)
+    ? [figures.shortage, 'still short']
+    : [figures.toBuy, alreadyHave ? 'to buy' : 'needed'];
   return (
     <>
       <Text color="muted">
-        {name} · <Span>{formatQuantity(neededFor(material), unit)}</Span> needed
+        {name} · <Span>{formatQuantity(quantity, unit)}</Span> {meaning}
       </Text>
       <TextField
         form={form}
@@ -34,24 +36,8 @@ export function QuoteFields({ form, material, currency, quoteId, stores }: Quote
           <Suggestions form={form} name="label" options={stores} next="packSize" />
         </ChipRow>
       )}
-      <FieldPair>
-        <NumberField
-          form={form}
-          name="packSize"
-          label="Pack size"
-          rule={rules.packSize}
-          suffix={unit}
-          next="packPrice"
-        />
-        <NumberField
-          form={form}
-          name="packPrice"
-          label="Pack price"
-          rule={rules.packPrice}
-          prefix={currencySymbol(currency)}
-        />
-      </FieldPair>
-      <QuotePreview form={form} material={material} currency={currency} quoteId={quoteId} />
+      <PackFields {...props} />
+      <QuotePreview {...props} quoteId={quoteId} />
       <TextField form={form} name="note" label="Note" placeholder="Optional" multiline />
     </>
   );

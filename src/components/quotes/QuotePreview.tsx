@@ -1,89 +1,67 @@
 import { useWatch } from 'react-hook-form';
-import { compare } from '@/planning/comparison';
-import { quoteRules, type QuoteValues } from '@/planning/input/quoteForm';
-import { readNumber } from '@/planning/input/readNumber';
-import type { MaterialEntry, Quote } from '@/planning/records';
-import {
-  formatCount,
-  formatMoney,
-  formatPer,
-  formatQuantity,
-  formatUnitPrice,
-} from '@/planning/wording/format';
-import { moreOrLess, quoteName } from '@/planning/wording/phrases';
+import { isPartBought } from '@/planning/materialFigures';
+import type { Pack } from '@/planning/packs';
+import { formatCount, formatQuantity } from '@/planning/wording/format';
+import { verdictOnTyped } from '@/planning/wording/verdict';
 import { Card } from '../ui/Card';
-import type { Form } from '../ui/form/useField';
-import { Caption, Span, Text } from '../ui/Text';
+import { Checkbox } from '../ui/Checkbox';
+import { AS_TYPED } from '../ui/form/useField';
+import { Spread } from '../ui/Spread';
+import { Caption, Text } from '../ui/Text';
 import { JobCost } from './JobCost';
+import { useTypedPack, type PackFieldsProps } from './PackFields';
 
-interface OutcomeProps {
-  draft: Quote;
-  material: MaterialEntry;
-  currency: string;
+const MOODS = { good: 'accent', neutral: 'ink', bad: 'warning' } as const;
+
+interface QuotePreviewProps extends PackFieldsProps {
+  quoteId: string;
 }
 
-function Outcome({ draft, material, currency }: OutcomeProps) {
-  const { unit } = material;
-  const quotes = [...material.quotes.filter(({ id }) => id !== draft.id), draft];
-  const { needed, options } = compare(material, quotes);
-  const option = options.find(({ quote }) => quote === draft);
-  if (!option) return null;
-  const rival = options.find((other) => other !== option);
-  const gap = option.cost.minus(rival?.cost ?? 0);
+function Outcome({ form, figures, currency, quoteId, pack }: QuotePreviewProps & { pack: Pack }) {
+  const [label, selects] = useWatch({ control: form.control, name: ['label', 'selects'] });
+  const { material, purchased } = figures;
+  const quote = { ...pack, id: quoteId, materialId: material.id, label, note: '' };
+  const { offer, quantity, headline, detail, mood } = verdictOnTyped(quote, figures, currency);
   return (
-    <>
-      <JobCost cover={option} needed={needed} currency={currency}>
-        <Caption>For this job</Caption>
-        <Text weight="semibold">
-          {formatCount(option.packs, 'pack')} · {formatQuantity(option.surplus, unit)} surplus
+    <Card className="min-h-32 gap-1 pb-0">
+      <JobCost cover={offer} needed={quantity} currency={currency}>
+        <Text size="heading" weight="bold" color={MOODS[mood]}>
+          {headline}
         </Text>
+        <Caption>{detail}</Caption>
       </JobCost>
-      <Caption>
-        {formatUnitPrice(option.unitPrice, (amount) => formatMoney(amount, currency))}{' '}
-        {formatPer(option.unitPrice, unit)}
-        {rival && (
-          <>
-            {' · '}
-            <Span color={gap.gt(0) ? 'warning' : 'accent'}>
-              {gap.eq(0) ? 'the same' : moreOrLess(gap, currency)}
-            </Span>
-            {gap.eq(0) ? ' as ' : ' than '}
-            {quoteName(rival.quote, { quotes, unit }, currency)}
-          </>
+      <Spread className="min-h-11">
+        <Caption>
+          {formatCount(offer.packs, 'pack')} · {formatQuantity(offer.surplus, material.unit)}{' '}
+          surplus
+        </Caption>
+        {purchased.eq(0) && material.selectedQuoteId !== quoteId && (
+          <Checkbox
+            label="Select this quote"
+            isChecked={selects}
+            onChange={(isChecked) => form.setValue('selects', isChecked, AS_TYPED)}
+            className="gap-2"
+          >
+            <Caption weight="semibold" color="accent">
+              Select this quote
+            </Caption>
+          </Checkbox>
         )}
-      </Caption>
-    </>
+      </Spread>
+    </Card>
   );
 }
 
-export interface QuotePreviewProps extends Omit<OutcomeProps, 'draft'> {
-  form: Form<QuoteValues>;
-  /** The quote being edited, which is then no rival to itself. */
-  quoteId?: string;
-}
-
 /** What the quote would mean for the job, as it is typed. */
-export function QuotePreview({ form, quoteId = '', material, currency }: QuotePreviewProps) {
-  const [label, sizeText, priceText] = useWatch({
-    control: form.control,
-    name: ['label', 'packSize', 'packPrice'],
-  });
-  const rules = quoteRules(material.unit, currency);
-  const packSize = readNumber(sizeText, rules.packSize).value;
-  const packPrice = readNumber(priceText, rules.packPrice).value;
+export function QuotePreview(props: QuotePreviewProps) {
+  const pack = useTypedPack(props);
+  if (pack) return <Outcome {...props} pack={pack} />;
   return (
-    <Card className="min-h-30 justify-center gap-1.5">
-      {packSize === undefined || packPrice === undefined ? (
-        <Text size="label" color="muted" className="px-6 text-center">
-          Enter a pack size and price to see what the whole job would cost.
-        </Text>
-      ) : (
-        <Outcome
-          draft={{ id: quoteId, materialId: material.id, label, packSize, packPrice, note: '' }}
-          material={material}
-          currency={currency}
-        />
-      )}
+    <Card className="min-h-32 justify-center">
+      <Text size="label" color="muted" className="px-6 text-center">
+        Enter a pack size and price to see what{' '}
+        {isPartBought(props.figures) ? 'finishing' : 'the whole job'} would cost.
+      </Text>
     </Card>
   );
 }

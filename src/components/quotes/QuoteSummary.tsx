@@ -15,13 +15,13 @@ interface QuoteSummaryProps {
 
 export function QuoteSummary({
   option,
-  figures: { material, needed },
+  figures: { material, toBuy },
   currency,
 }: QuoteSummaryProps) {
   const { name, unit } = material;
   return (
     <Card className="gap-1.5">
-      <JobCost cover={option} needed={needed} currency={currency}>
+      <JobCost cover={option} needed={toBuy} currency={currency}>
         <Text size="row" weight="semibold">
           {option.quote.label}
         </Text>
@@ -30,7 +30,9 @@ export function QuoteSummary({
         </Caption>
       </JobCost>
       <Spread>
-        <Caption>{formatQuantity(needed, unit)} needed</Caption>
+        <Caption>
+          {formatQuantity(toBuy, unit)} {material.alreadyHave ? 'to buy' : 'needed'}
+        </Caption>
         <Caption>{formatQuantity(option.surplus, unit)} surplus</Caption>
       </Spread>
     </Card>

@@ -41,14 +41,17 @@ export function Chip({ label, onPress, icon, selected, isUsed, spokenLabel }: Ch
 }
 
 /** One line of chips that scrolls out to the edges of the page. */
-export function ChipRow({ children }: PropsWithChildren) {
+export function ChipRow({
+  isBesideField,
+  children,
+}: PropsWithChildren<{ isBesideField?: boolean }>) {
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      className="-mx-4 grow-0"
-      contentContainerClassName="gap-1.5 px-4"
+      className={isBesideField ? '-mr-4 w-3/5 grow' : '-mx-4 grow-0'}
+      contentContainerClassName={`gap-1.5 ${isBesideField ? 'pr-4' : 'px-4'}`}
     >
       {children}
     </ScrollView>

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastClearance } from './toast';
@@ -35,18 +35,25 @@ export function ScreenBody({ children }: PropsWithChildren) {
   );
 }
 
+interface ScreenFooterProps extends PropsWithChildren {
+  /** Stands under the actions, from edge to edge. */
+  below?: ReactNode;
+}
+
 /** The bar for a screen's main actions. Its ground runs on under the home bar. */
-export function ScreenFooter({ children }: PropsWithChildren) {
+export function ScreenFooter({ below, children }: ScreenFooterProps) {
   const [height, setHeight] = useState(0);
   useToastClearance(height);
   const { bottom } = useSafeAreaInsets();
   return (
     <View
-      className="flex-row flex-wrap gap-2.5 border-t border-divider bg-card px-4 pt-3"
-      style={{ marginBottom: -bottom, paddingBottom: bottom + 12 }}
+      className="border-t border-divider bg-card"
+      testID="footer"
+      style={{ marginBottom: -bottom, paddingBottom: bottom }}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height - bottom)}
     >
-      {children}
+      <View className="flex-row flex-wrap gap-2.5 px-4 py-2.5">{children}</View>
+      {below}
     </View>
   );
 }

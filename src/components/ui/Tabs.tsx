@@ -3,16 +3,16 @@ import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface TabsProps<Name extends string> {
-  tabs: readonly { name: Name; count: number }[];
+  tabs: readonly { name: Name; label?: string; count?: number }[];
   selected: Name;
   onSelect: (name: Name) => void;
 }
 
-/** A segmented switch between a few lists. */
+/** A segmented switch. */
 export function Tabs<Name extends string>({ tabs, selected, onSelect }: TabsProps<Name>) {
   return (
     <View role="tablist" className="flex-row flex-wrap rounded-button bg-divider">
-      {tabs.map(({ name, count }) => (
+      {tabs.map(({ name, label = name, count = 0 }) => (
         <Pressable
           key={name}
           role="tab"
@@ -29,7 +29,7 @@ export function Tabs<Name extends string>({ tabs, selected, onSelect }: TabsProp
               color={name === selected ? 'ink' : 'muted'}
               className="text-center"
             >
-              {count > 0 ? `${name} · ${count}` : name}
+              {count > 0 ? `${label} · ${count}` : label}
             </Text>
           </View>
         </Pressable>

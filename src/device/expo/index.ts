@@ -1,5 +1,4 @@
 import { selectionAsync } from 'expo-haptics';
-import { getLocales } from 'expo-localization';
 import { BackHandler } from 'react-native';
 import type { Device } from '../device';
 import { expoBackupPicker } from './backupPicker';
@@ -7,6 +6,7 @@ import { expoCrypto } from './crypto';
 import { expoFiles, expoTemporaryFiles } from './files';
 import { expoPages } from './pages';
 import { createExpoPhotoSource } from './photos';
+import { regionCurrency, regionDecimalMark } from './region';
 import { connectExpoSqlite } from './sqlite';
 
 export const expoDevice: Device = {
@@ -16,7 +16,8 @@ export const expoDevice: Device = {
   photoSource: createExpoPhotoSource(expoTemporaryFiles),
   backupPicker: expoBackupPicker,
   pages: expoPages,
-  regionCurrency: () => getLocales()[0].currencyCode,
+  regionCurrency,
+  decimalMark: regionDecimalMark,
   // A phone that cannot vibrate has still made the selection.
   playHaptic: () => void selectionAsync().catch(() => undefined),
   onBackKey(handler) {

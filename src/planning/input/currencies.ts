@@ -11,14 +11,18 @@ const MOST_SUGGESTIONS = 12;
 export const currencyName = (code: string): string | undefined =>
   NAMES.get(code.trim().toUpperCase());
 
-/** Codes that the text begins or whose names hold it. Without a search, the common ones. */
-export function suggestCurrencies(text: string): string[] {
+/** Codes that the text begins or whose names hold it, the common ones first. */
+export function searchCurrencies(text: string): string[] {
   const search = text.trim().toUpperCase();
-  if (search === '' || NAMES.has(search)) return COMMON;
-  const codes = [...NAMES.keys()];
-  const matches = [
-    ...codes.filter((code) => code.startsWith(search)),
-    ...codes.filter((code) => NAMES.get(code)?.toUpperCase().includes(search)),
-  ];
-  return matches.length > 0 ? [...new Set(matches)].slice(0, MOST_SUGGESTIONS) : COMMON;
+  return [...new Set([...COMMON, ...NAMES.keys()])]
+    .filter(
+      (code) => code.startsWith(search) || `${NAMES.get(code)}s`.toUpperCase().includes(search),
+    )
+    .slice(0, MOST_SUGGESTIONS);
+}
+
+/** Without a search, or anything that it finds, the common currencies. */
+export function suggestCurrencies(text: string): string[] {
+  const found = text.trim() === '' || currencyName(text) ? [] : searchCurrencies(text);
+  return found.length > 0 ? found : COMMON;
 }

@@ -3,10 +3,9 @@ import { resumedValues } from '../drafts';
 import { findFigures, type ProjectPlan } from '../projectPlan';
 import type { LineInput, PurchaseEntry, PurchaseInput } from '../records';
 import { purchaseInput } from '../schemas';
-import { moneyIn, optional, PACKS_FIELD } from './fieldRules';
-import { readNumbers, type AsTyped, type FormReader } from './form';
-import { quoteRules } from './quoteForm';
-import { fieldText, moneyText } from './readNumber';
+import { moneyIn, optional, PACKS_FIELD, type DecimalMark } from './fieldRules';
+import { fieldTexts, readNumbers, type AsTyped, type FormReader } from './form';
+import { packSizeIn } from './quoteForm';
 
 export type LineValues = AsTyped<LineInput>;
 export type PurchaseValues = AsTyped<Omit<PurchaseInput, 'lines'>> & { lines: LineValues[] };
@@ -23,27 +22,43 @@ export const purchaseRules = (currency: string) => ({ amountPaid: moneyIn(curren
 
 export const lineRules = (unit: string, currency: string) => ({
   packsBought: PACKS_FIELD,
-  packSize: quoteRules(unit, currency).packSize,
+  packSize: packSizeIn(unit),
   linePrice: optional(moneyIn(currency)),
 });
 
 export type ReadLine = ReturnType<typeof readLines>[number];
 
 /** The lines with their numbers read, each pack size in its own material's unit. */
-export function readLines(lines: readonly LineValues[], { project, materials }: ProjectPlan) {
+export function readLines(
+  lines: readonly LineValues[],
+  { project, materials }: ProjectPlan,
+  mark: DecimalMark,
+) {
   const units = new Map(materials.map(({ material }) => [material.id, material.unit]));
   return lines.map((line) => ({
     ...line,
-    ...readNumbers(line, lineRules(units.get(line.materialId) ?? '', project.currencyCode)),
+    ...readNumbers(line, lineRules(units.get(line.materialId) ?? '', project.currencyCode), mark),
   }));
 }
 
-export const purchaseForm = (plan: ProjectPlan): FormReader<PurchaseValues, PurchaseInput> => ({
+export const purchaseForm = (
+  plan: ProjectPlan,
+  saved: PurchaseEntry | undefined,
+  lines: readonly NewLine[] = saved?.lines ?? [],
+): FormReader<PurchaseValues, PurchaseInput> => ({
+  start: (mark) => ({
+    kind: 'purchase',
+    date: saved?.date ?? today(),
+    store: saved?.store ?? '',
+    note: saved?.note ?? '',
+    ...fieldTexts(saved, purchaseRules(plan.project.currencyCode), mark),
+    lines: lines.map((line) => lineValues(line, mark)),
+  }),
   schema: purchaseInput,
-  read: (values) => ({
+  read: (values, mark) => ({
     ...values,
-    ...readNumbers(values, purchaseRules(plan.project.currencyCode)),
-    lines: readLines(values.lines, plan),
+    ...readNumbers(values, purchaseRules(plan.project.currencyCode), mark),
+    lines: readLines(values.lines, plan, mark),
   }),
   refit: (values) => ({
     ...values,
@@ -57,16 +72,11 @@ export const purchaseForm = (plan: ProjectPlan): FormReader<PurchaseValues, Purc
   }),
 });
 
-export const purchaseValues = (purchase?: PurchaseEntry): PurchaseValues => ({
-  date: purchase?.date ?? today(),
-  store: purchase?.store ?? '',
-  amountPaid: moneyText(purchase?.amountPaid),
-  note: purchase?.note ?? '',
-  lines: (purchase?.lines ?? []).map((line) => ({
-    materialId: line.materialId,
-    quoteId: line.quoteId,
-    packsBought: fieldText(line.packsBought),
-    packSize: fieldText(line.packSize),
-    linePrice: moneyText(line.linePrice),
-  })),
+/** A line whose pack size may be still to type. */
+export type NewLine = Omit<LineInput, 'packSize'> & { packSize: number | null };
+
+export const lineValues = (line: NewLine, mark: DecimalMark): LineValues => ({
+  materialId: line.materialId,
+  quoteId: line.quoteId,
+  ...fieldTexts(line, lineRules('', ''), mark),
 });

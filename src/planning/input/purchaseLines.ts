@@ -1,14 +1,14 @@
 import { decimal, sum, type Decimal } from '../decimal';
+import { quantityOf } from '../ledger';
 import { groupBy } from '../lists';
 import { figuresOf, type MaterialFigures } from '../materialFigures';
 import { PACKS } from '../numberRules';
 import { packsFor } from '../packs';
-import { quantityOf } from '../progress';
+import type { ProjectPlan } from '../projectPlan';
 import type { Line, Quote } from '../records';
 import { formatMoney } from '../wording/format';
 import { moreOrLess } from '../wording/phrases';
-import type { LineValues, ReadLine } from './purchaseForm';
-import { fieldText } from './readNumber';
+import type { NewLine, ReadLine } from './purchaseForm';
 
 export type FiguresById = ReadonlyMap<string, MaterialFigures>;
 
@@ -42,15 +42,25 @@ export function figuresWithLines(
 }
 
 /** A line for what is still short, in this quote's packs. Without a quote, the size is to be typed. */
-export function lineFor({ material, shortage }: MaterialFigures, quote: Quote | null): LineValues {
+export function lineFor({ material, shortage }: MaterialFigures, quote: Quote | null): NewLine {
   const packs = quote ? packsFor(shortage, quote.packSize) : 1;
   return {
     materialId: material.id,
     quoteId: quote?.id ?? null,
-    packsBought: fieldText(Math.min(PACKS.max, Math.max(1, packs))),
-    packSize: fieldText(quote?.packSize),
-    linePrice: '',
+    packsBought: Math.min(PACKS.max, Math.max(1, packs)),
+    packSize: quote?.packSize ?? null,
+    linePrice: null,
   };
+}
+
+/** A line for each of these quotes, in the project's order. */
+export function linesFor({ materials }: ProjectPlan, quoteIds: readonly string[]): NewLine[] {
+  const wanted = new Set(quoteIds);
+  return materials.flatMap((figures) =>
+    figures.material.quotes
+      .filter(({ id }) => wanted.has(id))
+      .map((quote) => lineFor(figures, quote)),
+  );
 }
 
 /** The lines at quoted prices. Null unless each line is a pack that its quote still offers. */

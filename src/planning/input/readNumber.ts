@@ -1,80 +1,98 @@
-import { decimal, type Numeric } from '../decimal';
+import { decimal, divide, fitsDecimals, type Numeric } from '../decimal';
+import { MAX_LENGTH } from '../limits';
 import { faultIn } from '../numberRules';
-import type { FieldRule } from './fieldRules';
+import { formatExact } from '../wording/format';
+import { evaluate } from './evaluate';
+import type { DecimalMark, FieldRule } from './fieldRules';
+import { fraction, times } from './fraction';
+import { pastDoubt } from './numerals';
+import {
+  askForNumber,
+  mendableText,
+  unfinishedText,
+  Unreadable,
+  wrongText,
+  type Reading,
+  type Value,
+} from './reading';
+import { spell, tokenize, type Token } from './tokens';
+import { unitNamed } from './units';
 
-export type Reading =
-  | { value: number; fault?: undefined; choices?: undefined }
-  /** `choices` holds each thing that ambiguous text could mean. */
-  | { value?: undefined; fault: string; choices?: number[] };
+const TOO_LONG = `Use at most ${MAX_LENGTH.sum} characters`;
 
-/** 12, 12.5, 12,5, .5, 5. */
-const PLAIN = /^(?=.*\d)(\d*)[.,]?(\d*)$/;
-/** 1,234.5 and 1,20,000; 1.234,5; 1 234,5 and 1'234.5. Each captures the whole part and the fraction. */
-const GROUPED = [
-  /^([1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d*))?$/,
-  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
-  /^([1-9]\d{0,2}(?:[\s'’]\d{3})+)(?:[.,](\d*))?$/,
-];
-/** Arabic, Persian and full-width digits, each of which has its value in its last four bits. */
-const OTHER_DIGITS = /[٠-٩۰-۹０-９]/g;
-const LONGEST = 64;
-
-function bare(text: string, signs: readonly string[] = []): string {
-  const typed = text.trim().toLowerCase();
-  const known = signs
-    .map((sign) => sign.trim().toLowerCase())
-    .filter((sign) => /^[^\d.,]/.test(sign));
-  const before = known.find((sign) => typed.startsWith(sign)) ?? '';
-  const after = known.find((sign) => typed.endsWith(sign)) ?? '';
-  return typed
-    .slice(before.length, typed.length - after.length)
-    .trim()
-    .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) & 0xf))
-    .replace('٫', '.');
+/** A decimal on its own, or with the very unit that the field is in. */
+function isPlain([first, second, ...rest]: readonly Token[], { unit = '' }: FieldRule): boolean {
+  if (first?.kind !== 'number' || first.spelling.includes('/') || rest.length > 0) return false;
+  return !second || (second.kind === 'unit' && second.unit.size === unitNamed(unit).size);
 }
 
-function valueBy(pattern: RegExp, text: string) {
-  const [, whole, fraction = ''] = pattern.exec(text) ?? [];
-  return whole === undefined ? [] : [decimal(`0${whole.replace(/\D/g, '')}.${fraction}0`)];
-}
-
-/** Reads a number as people type it, the same way in every region. */
-export function readNumber(text: string, rule: FieldRule): Reading {
-  const typed = text.length > LONGEST ? '' : bare(text, rule.signs);
-  const values = [PLAIN, ...GROUPED].flatMap((pattern) => valueBy(pattern, typed));
-  const [value] = values;
-  if (!value) {
-    const forNegative = /^[-−]/.test(typed) && faultIn(decimal(-1), rule);
-    return { fault: forNegative || `Enter a number, such as ${rule.example}` };
-  }
-
-  const fault = faultIn(value, rule);
-  // A lone point is the decimal mark. It is in doubt only where three decimals have no use: €1.200.
-  const isAmbiguous = values.length > 1 && (typed.includes(',') || (rule.decimals < 3 && !fault));
-  const choices = values
-    .filter((choice) => !faultIn(choice, rule))
-    .map((choice) => choice.toNumber());
-  if (isAmbiguous && choices.length > 0) {
-    return { fault: choices.length > 1 ? 'Which do you mean?' : 'Do you mean this?', choices };
-  }
-  return fault ? { fault } : { value: value.toNumber() };
-}
-
-const ENDINGS = ['', '0', '1', '00', '000', '.0', ',0', ',000', '0,000', '00,000'];
-
-/** Whether typing on could still make this a valid number. */
-export function canBecomeValid(text: string, rule: FieldRule): boolean {
-  const restOfSigns = (rule.signs ?? []).flatMap((sign) =>
-    [...sign].map((_, index) => sign.slice(index)),
+/** With spaces if it then still fits a field, in any region. */
+function spellToFit(tokens: readonly Token[], rule: FieldRule): string {
+  const sum = [spell(tokens, ' '), spell(tokens, '')].find(
+    (spelling) => pastDoubt(spelling, rule, ',').length <= MAX_LENGTH.sum,
   );
-  return [...ENDINGS, ...restOfSigns.flatMap((rest) => [rest, `${rest}1`])].some(
-    (ending) => !readNumber(text + ending, rule).fault,
-  );
+  if (!sum) throw wrongText(TOO_LONG);
+  return sum;
 }
 
-/** A stored number as its field shows it. */
-export const fieldText = (value: Numeric | undefined): string =>
-  value === undefined ? '' : decimal(value).toFixed();
+function valueOf(text: string, rule: FieldRule, mark: DecimalMark): Value {
+  if (text.trim().length > MAX_LENGTH.sum) throw wrongText(TOO_LONG);
+  const tokens = tokenize(text, rule, mark);
+  const { top, bottom } = times(evaluate(tokens, rule), fraction(rule.factor ?? 1));
+  const isSum = !isPlain(tokens, rule);
+  if (isSum && !rule.rounding) throw wrongText(askForNumber(rule));
 
-export const moneyText = (value: Numeric | null | undefined): string =>
-  value === undefined || value === null ? '' : decimal(value).toFixed(2);
+  // A plain number keeps every decimal that was typed, so that too many are refused.
+  const decimals = isSum || rule.factor ? rule.decimals : MAX_LENGTH.sum;
+  const value = divide(top, bottom, decimals, rule.rounding ?? 'nearest');
+  const isNegative = top.times(bottom).lt(0);
+  const fault = faultIn(isNegative ? decimal(-1) : value, rule);
+  if (fault && isSum) throw mendableText(`That comes to ${formatExact(value)}. ${fault}`);
+  if (fault) throw (value.eq(0) ? unfinishedText : wrongText)(fault);
+  return {
+    status: 'value',
+    value: value.abs().toNumber(),
+    sum: isSum ? spellToFit(tokens, rule) : null,
+    isRounded: !value.times(bottom).eq(top),
+    hasUnits: tokens.some(({ kind }) => kind === 'unit'),
+  };
+}
+
+function read(text: string, rule: FieldRule, mark: DecimalMark): Reading {
+  try {
+    return valueOf(text, rule, mark);
+  } catch (stop) {
+    if (stop instanceof Unreadable) return stop.reading;
+    throw stop;
+  }
+}
+
+/** The one reader of every number field: plain numbers, fractions, units and sums. */
+export function readNumber(text: string, rule: FieldRule, mark: DecimalMark): Reading {
+  const reading = read(text, rule, mark);
+  if (reading.status !== 'ambiguous' || !reading.choices) return reading;
+
+  // Only what the field allows is offered.
+  const outcomes = reading.choices.map((choice) => ({
+    choice,
+    outcome: read(choice.text, rule, mark),
+  }));
+  const choices = outcomes.flatMap(({ choice, outcome }) =>
+    outcome.status === 'wrong' ? [] : choice,
+  );
+  if (choices.length === 0) return outcomes[0]?.outcome ?? reading;
+  return choices.length > 1 ? reading : { ...reading, message: 'Do you mean this?', choices };
+}
+
+/** A stored number or sum as its field shows it, so that it reads as itself with no question. */
+export function fieldText(
+  stored: Numeric | string | null | undefined,
+  rule: FieldRule,
+  mark: DecimalMark,
+): string {
+  if (stored === null || stored === undefined) return '';
+  if (typeof stored === 'string') return pastDoubt(stored, rule, mark);
+  const value = decimal(stored);
+  const isInCents = rule.currency !== undefined && fitsDecimals(value, 2);
+  return pastDoubt(value.toFixed(isInCents ? 2 : undefined), rule, mark);
+}

@@ -1,15 +1,15 @@
 import type { Option } from '../comparison';
-import type { Decimal, Numeric } from '../decimal';
-import { cover, withOneFewer } from '../packs';
-import type { Progress } from '../progress';
-import type { Line, Material } from '../records';
+import { decimal, divide, type Decimal, type Numeric } from '../decimal';
+import type { MaterialFigures } from '../materialFigures';
+import { cover, shortOf, withOneFewer, type OneFewer } from '../packs';
+import type { Line } from '../records';
 import {
   formatAmount,
   formatCount,
   formatExact,
   formatPer,
   formatUnitPrice,
-  withUnit,
+  inUnit,
 } from './format';
 
 /** One line of working, in exact values, that can be checked on a calculator. */
@@ -22,30 +22,87 @@ export interface Step {
   tip?: string;
 }
 
-const exactly = (value: Numeric, unit: string) => withUnit(formatExact(value), unit);
+const exactly = (value: Numeric, unit: string) => inUnit(formatExact(value), unit);
 const packs = (count: number) => formatCount(count, 'pack');
 
-/** `a − b =`, or `≈` where the tolerance turned a tiny difference into none. */
-const difference = (a: Decimal, b: Decimal, result: Decimal) =>
-  `${formatExact(a)} − ${formatExact(b)} ${a.minus(b).eq(result) ? '=' : '≈'}`;
+/** `a − b =`, never below 0, and with `≈` where the tolerance turned a tiny difference into none. */
+function difference(a: Decimal, b: Numeric, result: Decimal): string {
+  const terms = `${formatExact(a)} − ${formatExact(b)}`;
+  if (shortOf(decimal(b), a).gt(0)) return `max(0, ${terms}) =`;
+  return `${terms} ${a.minus(b).eq(result) ? '=' : '≈'}`;
+}
 
 const ceiling = (quantity: Decimal, packSize: number, held: Decimal) =>
   `ceil(${formatExact(quantity)} / ${formatExact(packSize)}) ${held.gte(quantity) ? '=' : '≈'}`;
 
-function wholePacksStep(material: Material, needed: Decimal, option: Option): Step {
-  const fewer = withOneFewer(material, option.quote.packSize);
+/** The division in words: 5.06, rounded up. */
+function describeQuotient(quantity: Decimal, packSize: number, count: number): string {
+  const quotient = divide(quantity, packSize, 2, 'nearest');
+  const isExact = quotient.times(packSize).eq(quantity);
+  if (quotient.eq(count)) return isExact ? 'An exact fit' : 'Almost an exact fit';
+  if (isExact) return `${formatExact(quotient)}, rounded up`;
+  return `${quotient.eq(count - 1) ? 'Just over' : 'About'} ${formatExact(quotient)}, rounded up`;
+}
+
+function describeLastPack({ packs: count, coversWastePct }: OneFewer): string | undefined {
+  if (!coversWastePct) return undefined;
+  const reach = coversWastePct.gt(0)
+    ? `up to ${formatExact(coversWastePct)}% waste`
+    : 'the job if nothing is wasted';
+  return `The last pack is there only for the waste allowance: ${packs(count)} ${count === 1 ? 'covers' : 'cover'} ${reach}.`;
+}
+
+function wholePacksStep({ material, toBuy }: MaterialFigures, option: Option): Step {
+  const { packSize } = option.quote;
+  const fewer = withOneFewer(material, packSize);
+  const consequence = fewer
+    ? `${packs(fewer.packs)} would leave you ${exactly(fewer.shortage, material.unit)} short`
+    : 'one pack covers it';
   return {
     title: 'Whole packs',
-    working: ceiling(needed, option.quote.packSize, option.held),
+    working: ceiling(toBuy, packSize, option.held),
     result: formatExact(option.packs),
-    note: fewer
-      ? `${packs(fewer.packs)} would leave you ${exactly(fewer.shortage, material.unit)} short`
-      : 'One pack covers the whole need',
-    tip: fewer?.coversWastePct
-      ? `The last pack is there only for the waste allowance: ${packs(fewer.packs)} ` +
-        `${fewer.packs === 1 ? 'covers' : 'cover'} up to ${formatExact(fewer.coversWastePct)}% waste.`
-      : undefined,
+    note:
+      option.packs > 0
+        ? `${describeQuotient(toBuy, packSize, option.packs)}: ${consequence}`
+        : 'There is nothing to buy',
+    tip: fewer ? describeLastPack(fewer) : undefined,
   };
+}
+
+/** The sum behind a required quantity. */
+interface Working {
+  sum: string | null;
+  isRounded: boolean;
+}
+
+/** From what was measured to what there is to buy. */
+export function needSteps(
+  { material, needed, toBuy }: MaterialFigures,
+  working: Working | null,
+): Step[] {
+  const { unit, requiredQty, wastePct, alreadyHave } = material;
+  const steps = [
+    !!working?.sum && {
+      title: 'Required quantity',
+      working: `${working.sum.replace(/(\d) (?![+−×÷])/g, '$1\u00a0')} ${working.isRounded ? '≈' : '='}`,
+      result: exactly(requiredQty, unit),
+      note: working.isRounded ? 'Your sum, rounded down at the fourth decimal' : 'Your sum',
+    },
+    {
+      title: 'Needed',
+      working: `${formatExact(requiredQty)} × (1 + ${formatExact(wastePct)}/100) =`,
+      result: exactly(needed, unit),
+      note: 'Required quantity plus waste',
+    },
+    !!alreadyHave && {
+      title: 'To buy',
+      working: difference(needed, alreadyHave, toBuy),
+      result: exactly(toBuy, unit),
+      note: 'Needed less what you already have',
+    },
+  ];
+  return steps.filter((step) => step !== false);
 }
 
 function unitPriceStep({ quote, unitPrice }: Option, unit: string): Step {
@@ -59,23 +116,12 @@ function unitPriceStep({ quote, unitPrice }: Option, unit: string): Step {
   };
 }
 
-/** From the required quantity to one quote's cost and surplus. */
-export function planningSteps(
-  material: Material,
-  needed: Decimal,
-  option: Option,
-  currency: string,
-): Step[] {
-  const { unit } = material;
+/** From there to one quote's cost and surplus. */
+export function quoteSteps(figures: MaterialFigures, option: Option, currency: string): Step[] {
+  const { unit } = figures.material;
   const { quote, held } = option;
   return [
-    {
-      title: 'Needed',
-      working: `${formatExact(material.requiredQty)} × (1 + ${formatExact(material.wastePct)}/100) =`,
-      result: exactly(needed, unit),
-      note: 'Required quantity plus waste',
-    },
-    wholePacksStep(material, needed, option),
+    wholePacksStep(figures, option),
     {
       title: 'Cost',
       working: `${formatExact(option.packs)} × ${formatAmount(quote.packPrice)} =`,
@@ -84,7 +130,7 @@ export function planningSteps(
     },
     {
       title: 'Surplus',
-      working: difference(held, needed, option.surplus),
+      working: difference(held, figures.toBuy, option.surplus),
       result: exactly(option.surplus, unit),
       note: `${packs(option.packs)} of ${exactly(quote.packSize, unit)} ${option.packs === 1 ? 'holds' : 'hold'} ${exactly(held, unit)}`,
     },
@@ -94,13 +140,13 @@ export function planningSteps(
 
 /** From what was bought to what is left to buy in packs of this size. Empty before any purchase. */
 export function purchaseSteps(
-  progress: Progress,
+  figures: MaterialFigures,
   lines: readonly Line[],
   { quote }: Option,
-  unit: string,
 ): Step[] {
   if (lines.length === 0) return [];
-  const { needed, purchased, shortage, extra, isCovered } = progress;
+  const { toBuy, purchased, shortage, extra, isCovered } = figures;
+  const { unit, alreadyHave } = figures.material;
   const remaining = cover(shortage, quote);
   const bought = lines.map(
     (line) => `${formatExact(line.packsBought)} × ${formatExact(line.packSize)}`,
@@ -114,11 +160,11 @@ export function purchaseSteps(
     },
     {
       title: 'Shortage',
-      working: extra.gt(0)
-        ? `max(0, ${formatExact(needed)} − ${formatExact(purchased)}) =`
-        : difference(needed, purchased, shortage),
+      working: difference(toBuy, purchased, shortage),
       result: exactly(shortage, unit),
-      note: extra.gt(0) ? `You have ${exactly(extra, unit)} extra` : 'Needed less purchased',
+      note: extra.gt(0)
+        ? `You have ${exactly(extra, unit)} extra`
+        : `${alreadyHave ? 'To buy' : 'Needed'} less purchased`,
     },
     {
       title: 'Remaining packs',

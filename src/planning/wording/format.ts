@@ -16,13 +16,23 @@ export const formatAmount = (value: Numeric): string => grouped(decimal(value).r
 export const withUnit = (number: string, unit: string): string =>
   `${number}${NO_BREAK}${unit.replace(/ /g, NO_BREAK)}`;
 
+/** English plurals that a unit is known to end in. Any other unit stays as the user wrote it. */
+const PLURAL =
+  /\b(?:(pc|piece|roll|sheet|bag|tube|tile|board|plank|panel|brick|block|screw|length|tin|can|unit|lit(?:re|er)|met(?:re|er)|yard|gallon|quart|pound|lb|gram|kilo|tonne)s|(box|inch)es)$/i;
+
+const singular = (unit: string) => unit.replace(PLURAL, '$1$2').replace(/\b(f)eet$/i, '$1oot');
+
+/** per kg, per piece. */
+export const perUnit = (unit: string): string => `per ${singular(unit).replace(/^pc$/i, 'piece')}`;
+
+/** The unit in the singular where the number is 1. */
+export const inUnit = (number: string, unit: string): string =>
+  withUnit(number, number === '1' ? singular(unit) : unit).trim();
+
 /** Up to four decimals. What is not zero never shows as zero. */
 export function formatQuantity(value: Numeric, unit: string): string {
   const rounded = decimal(value).round(4);
-  return withUnit(
-    rounded.eq(0) && !rounded.eq(value) ? 'under 0.0001' : formatExact(rounded),
-    unit,
-  );
+  return inUnit(rounded.eq(0) && !rounded.eq(value) ? 'under 0.0001' : formatExact(rounded), unit);
 }
 
 export const plural = (count: number, noun: string): string => (count === 1 ? noun : `${noun}s`);
@@ -56,4 +66,4 @@ export const formatUnitPrice = (price: UnitPrice, format: (amount: Decimal) => s
 
 /** per kg, per 100 pcs. */
 export const formatPer = ({ basis }: UnitPrice, unit: string): string =>
-  `per ${basis === 1 ? unit : withUnit(formatExact(basis), unit)}`;
+  basis === 1 ? perUnit(unit) : `per ${withUnit(formatExact(basis), unit)}`;

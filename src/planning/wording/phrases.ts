@@ -1,9 +1,8 @@
 import type { Decimal } from '../decimal';
 import type { MaterialFigures, Switch } from '../materialFigures';
 import type { Pack } from '../packs';
-import type { Progress } from '../progress';
 import { findFigures, type ProjectPlan } from '../projectPlan';
-import type { MaterialEntry, PurchaseEntry, Quote } from '../records';
+import type { Material, MaterialEntry, PurchaseEntry, Quote } from '../records';
 import { storeKey } from '../shopping';
 import { formatDay } from './dates';
 import { formatCount, formatExact, formatMoney, formatQuantity } from './format';
@@ -83,17 +82,50 @@ export function describeGap({
 
 export function describeSwitch(
   { quote, saving }: Switch,
-  { material, purchased }: MaterialFigures,
+  { material }: MaterialFigures,
   currency: string,
 ): string {
-  const scope = purchased.gt(0) ? ' on what is still short' : '';
-  return `Switching to ${quoteName(quote, material, currency)} saves ${formatMoney(saving, currency)}${scope}`;
+  return `Switching to ${quoteName(quote, material, currency)} saves ${formatMoney(saving, currency)}`;
 }
 
 /** Where a purchase leaves a material. */
-export function describeEffect({ shortage, extra, isCovered }: Progress, unit: string): string {
+export function describeEffect({
+  shortage,
+  extra,
+  isCovered,
+  material: { unit },
+}: MaterialFigures): string {
   if (!isCovered) return `${formatQuantity(shortage, unit)} still short`;
   return extra.gt(0)
     ? `Covers the need, ${formatQuantity(extra, unit)} extra`
     : 'Covers the need exactly';
+}
+
+/** 6 packs × 15 kg · Brindlow DIY, or what is to be done to get there. */
+export function describeChoice({
+  material: { quotes, unit },
+  choice,
+  toBuy,
+}: MaterialFigures): string {
+  if (toBuy.eq(0)) return 'You already have it';
+  if (choice) {
+    const { packs, quote } = choice;
+    const isSoldSingly = quote.packSize === 1 && /^(pcs?|pieces?)$/i.test(unit);
+    const amount = isSoldSingly
+      ? formatQuantity(packs, unit)
+      : `${formatCount(packs, 'pack')} × ${formatQuantity(quote.packSize, unit)}`;
+    return `${amount} · ${quote.label}`;
+  }
+  if (quotes.length === 0) return 'Add a quote to price it';
+  return quotes.length === 1
+    ? 'Select its quote'
+    : `Choose one of ${formatCount(quotes.length, 'quote')}`;
+}
+
+/** needed: 78 kg + 10% waste. */
+export function describeNeed({ requiredQty, wastePct, alreadyHave, unit }: Material): string {
+  const required =
+    formatQuantity(requiredQty, unit) + (wastePct > 0 ? ` + ${formatExact(wastePct)}% waste` : '');
+  if (alreadyHave) return `to buy: ${required}, less ${formatQuantity(alreadyHave, unit)} you have`;
+  return wastePct > 0 ? `needed: ${required}` : 'needed, with no waste';
 }

@@ -3,6 +3,7 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyTargetContext, SumKeys, type KeyTarget } from '@/components/numbers/SumKeys';
 import { Announced } from '@/components/ui/Announced';
 import { Button } from '@/components/ui/Button';
 import { FormScroller } from '@/components/ui/form/FormScroller';
@@ -15,7 +16,7 @@ import { titleOf } from './subjects';
 import type { Editor } from './useEditor';
 
 /** Under a focused field, for its message. */
-const FIELD_CLEARANCE = 56;
+const MESSAGE_ROOM = 56;
 
 interface SaveButtonsProps<Values extends FieldValues> {
   editor: Editor<Values>;
@@ -47,24 +48,34 @@ function SaveButtons<Values extends FieldValues>({
   );
 }
 
+interface EditorScreenProps<Values extends FieldValues>
+  extends SaveButtonsProps<Values>, PropsWithChildren {
+  /** How much to keep in view under the focused field, where the form answers what is typed. */
+  answerRoom?: number;
+}
+
 /** The frame of every form, with Save above the keyboard. */
 export function EditorScreen<Values extends FieldValues>({
   editor,
   onSaveAndAddAnother,
+  answerRoom = MESSAGE_ROOM,
   children,
-}: PropsWithChildren<SaveButtonsProps<Values>>) {
+}: EditorScreenProps<Values>) {
+  const [keyTarget, setKeyTarget] = useState<KeyTarget | null>(null);
   const navigation = useStack();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen>
       <ScreenHeader title={titleOf(editor.subject)} exit="Close" onExit={navigation.goBack} />
-      <FormScroller clearance={footerHeight + FIELD_CLEARANCE}>{children}</FormScroller>
+      <FormScroller footerHeight={footerHeight} answerRoom={answerRoom}>
+        <KeyTargetContext value={setKeyTarget}>{children}</KeyTargetContext>
+      </FormScroller>
       <KeyboardStickyView
         offset={{ opened: bottom }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
-        <ScreenFooter>
+        <ScreenFooter below={keyTarget && <SumKeys {...keyTarget} />}>
           {!!editor.failure && (
             <Announced message={editor.failure} className="w-full">
               <Notice tone="danger" icon="alert-circle" title="Not saved" text={editor.failure} />

@@ -16,7 +16,6 @@ import { useDraft } from './useDraft';
 
 interface EditorOptions<Values, Input> {
   subject: FormSubject;
-  initial: Values;
   reader: FormReader<Values, Input>;
   save: (input: Input) => Promise<unknown>;
   /** Where to go once a new record is saved. Back, unless given. */
@@ -51,9 +50,11 @@ export function useEditor<Values extends FieldValues, Input>(
 ): Editor<Values> {
   const { reader, save, onCreated } = options;
   const navigation = useStack();
-  const { drafts } = useRuntime();
+  const { device, drafts } = useRuntime();
+  const [decimalMark] = useState(device.decimalMark);
   // Kept as they were on opening, since the save changes them.
-  const [{ subject, initial }] = useState(options);
+  const [subject] = useState(options.subject);
+  const [initial] = useState(() => reader.start(decimalMark));
   const [start] = useState(() => {
     const draft = drafts.draftOf(subject.id);
     if (!draft) return initial;
@@ -70,10 +71,19 @@ export function useEditor<Values extends FieldValues, Input>(
     mode: 'all',
     defaultValues: start as DefaultValues<Values>,
     resolver: standardSchemaResolver(
-      z.pipe(z.transform<Values, unknown>(reader.read), reader.schema),
+      z.pipe(
+        z.transform<Values, unknown>((values) => reader.read(values, decimalMark)),
+        reader.schema,
+      ),
     ),
   });
   const { isChanged, dropDraft } = useDraft(subject, initial, { getValues, subscribe });
+
+  const lastField = useRef<{ name: string; onMovedOn: () => void }>(null);
+  function enterField(name: string, onMovedOn: () => void) {
+    if (lastField.current?.name !== name) lastField.current?.onMovedOn();
+    lastField.current = { name, onMovedOn };
+  }
 
   function leave(navigate: () => void) {
     phase.current = 'leaving';
@@ -107,7 +117,7 @@ export function useEditor<Values extends FieldValues, Input>(
 
   return {
     subject,
-    form: { control, getValues, setValue, setFocus },
+    form: { control, getValues, setValue, setFocus, decimalMark, enterField },
     submit,
     failure,
     saveThen,

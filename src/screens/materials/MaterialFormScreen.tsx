@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { SheetBody } from '@/components/ui/sheet/SheetBody';
 import { ask } from '@/components/ui/sheet/sheetStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { materialForm, materialValues } from '@/planning/input/materialForm';
+import { materialForm } from '@/planning/input/materialForm';
 import { findFigures } from '@/planning/projectPlan';
 import type { MaterialEntry } from '@/planning/records';
 import { purchasesOf } from '@/planning/shopping';
@@ -28,8 +28,7 @@ export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialF
 
   const editor = useEditor({
     subject: { kind: 'material', id: materialId, isNew: !saved, projectId },
-    initial: materialValues(saved),
-    reader: materialForm,
+    reader: materialForm(saved),
     save: (input) => actions.saveMaterial(projectId, input, materialId),
     onCreated: () => navigation.replace('Material', { projectId, materialId }),
   });
@@ -65,7 +64,8 @@ export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialF
     <EditorScreen editor={editor}>
       <MaterialFields
         form={editor.form}
-        unitInUse={saved?.quotes.length || purchases.length ? saved?.unit : undefined}
+        saved={saved}
+        hasPacks={!!saved?.quotes.length || purchases.length > 0}
       />
       <PhotoTray projectId={projectId} ownerType="material" ownerId={materialId} />
       {saved && (

@@ -1,6 +1,6 @@
 import { ProjectFields } from '@/components/projects/ProjectFields';
 import type { ScreenProps } from '@/navigation/routes';
-import { projectForm, projectValues } from '@/planning/input/projectForm';
+import { projectForm } from '@/planning/input/projectForm';
 import { useLoadedPlan, useProjects, useRuntime } from '@/store/hooks';
 import { EditorScreen } from '../editor/EditorScreen';
 import { useRecordId } from '../editor/subjects';
@@ -14,8 +14,7 @@ export function ProjectFormScreen({ route, navigation }: ScreenProps<'ProjectFor
 
   const editor = useEditor({
     subject: { kind: 'project', id: projectId, isNew: !plan, projectId },
-    initial: projectValues(plan?.project, usualCurrency),
-    reader: projectForm(plan?.project.currencyCode),
+    reader: projectForm(plan?.project, usualCurrency),
     save: (input) => actions.saveProject(input, projectId),
     onCreated: () => navigation.replace('Project', { projectId }),
   });

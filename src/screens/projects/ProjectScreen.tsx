@@ -14,8 +14,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { LongName, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
+import { TextButton } from '@/components/ui/TextButton';
 import type { ScreenProps } from '@/navigation/routes';
 import { isActive } from '@/planning/lifecycle';
+import { cheapestForUnplanned } from '@/planning/materialFigures';
 import { formatCount } from '@/planning/wording/format';
 import { usePlan } from '@/store/hooks';
 import { useProjectCommands } from './useProjectCommands';
@@ -24,8 +26,9 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
   const { projectId } = route.params;
   const plan = usePlan(projectId);
   const { project, materials, purchases, totals } = plan;
-  const { complete, reopen, showProjectMenu } = useProjectCommands();
+  const { complete, reopen, selectQuotes, showProjectMenu } = useProjectCommands();
   const canEdit = isActive(project);
+  const cheapest = canEdit ? cheapestForUnplanned(materials) : [];
   const hasMaterials = materials.length > 0;
 
   const handleOpenMaterial = (materialId: string) =>
@@ -61,7 +64,16 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
           title={formatCount(materials.length, 'material')}
           aside={
             totals.unplanned > 0 && (
-              <Badge label={`${totals.unplanned} not planned`} tone="warning" />
+              <View className="max-w-full flex-row flex-wrap items-center gap-x-3">
+                {cheapest.length > 0 && (
+                  <TextButton
+                    label="Select cheapest"
+                    onPress={() => selectQuotes(project, cheapest)}
+                    className="-my-2"
+                  />
+                )}
+                <Badge label={`${totals.unplanned} not planned`} tone="warning" />
+              </View>
             )
           }
         />

@@ -5,7 +5,7 @@ import { showToast } from '@/components/ui/toast';
 import { useStack } from '@/navigation/routes';
 import { allows, type Transition } from '@/planning/lifecycle';
 import type { ProjectPlan } from '@/planning/projectPlan';
-import type { Project } from '@/planning/records';
+import type { Project, Quote } from '@/planning/records';
 import { formatCount } from '@/planning/wording/format';
 import { alsoDeletes } from '@/planning/wording/phrases';
 import { useRuntime } from '@/store/hooks';
@@ -85,6 +85,12 @@ export function useProjectCommands() {
 
   const reopen = (project: Project) => changeStatus(project, 'reopen');
 
+  const selectQuotes = ({ id }: Project, quotes: readonly Quote[]) =>
+    attempt('Could not change the selection', async () => {
+      await actions.selectQuotes(id, quotes);
+      showToast(`${formatCount(quotes.length, 'quote')} selected`);
+    });
+
   function showProjectMenu(plan: ProjectPlan, first: (MenuItem | false)[]) {
     const { project } = plan;
     showMenu(project.name, [
@@ -104,5 +110,5 @@ export function useProjectCommands() {
     ]);
   }
 
-  return { open, complete, reopen, showProjectMenu };
+  return { open, complete, reopen, selectQuotes, showProjectMenu };
 }

@@ -2,7 +2,8 @@ import { PurchaseFields } from '@/components/purchases/PurchaseFields';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/form/TextField';
 import { useStack, type Routes } from '@/navigation/routes';
-import { purchaseForm, purchaseValues } from '@/planning/input/purchaseForm';
+import { purchaseForm } from '@/planning/input/purchaseForm';
+import { linesFor } from '@/planning/input/purchaseLines';
 import type { PurchaseEntry } from '@/planning/records';
 import { alsoDeletes } from '@/planning/wording/phrases';
 import { usePlanOnOpening, useRuntime } from '@/store/hooks';
@@ -12,7 +13,7 @@ import { useEditor } from '../editor/useEditor';
 import { attemptDelete } from '../failures/attempt';
 import { PhotoTray } from '../photos/PhotoTray';
 
-export function PurchaseEditor({ projectId, purchaseId }: Routes['Purchase']) {
+export function PurchaseEditor({ projectId, purchaseId, quoteIds }: Routes['Purchase']) {
   const { actions } = useRuntime();
   const navigation = useStack();
   const plan = usePlanOnOpening(projectId);
@@ -21,8 +22,7 @@ export function PurchaseEditor({ projectId, purchaseId }: Routes['Purchase']) {
 
   const editor = useEditor({
     subject: { kind: 'purchase', id, isNew: !purchase, projectId },
-    initial: purchaseValues(purchase),
-    reader: purchaseForm(plan),
+    reader: purchaseForm(plan, purchase, quoteIds && linesFor(plan, quoteIds)),
     save: (input) => actions.savePurchase(projectId, input, id),
   });
 

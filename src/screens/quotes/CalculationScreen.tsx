@@ -6,8 +6,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import type { ScreenProps } from '@/navigation/routes';
 import { compare } from '@/planning/comparison';
+import { workingOf } from '@/planning/input/materialForm';
 import { isActive } from '@/planning/lifecycle';
-import { planningSteps, purchaseSteps } from '@/planning/wording/calculationSteps';
+import { needSteps, purchaseSteps, quoteSteps } from '@/planning/wording/calculationSteps';
 import { useMaterialFigures, usePlan } from '@/store/hooks';
 import { useQuoteCommands } from './useQuoteCommands';
 
@@ -26,8 +27,11 @@ export function CalculationScreen({ route, navigation }: ScreenProps<'Calculatio
   const lines = purchases
     .flatMap((purchase) => purchase.lines)
     .filter((line) => line.materialId === materialId);
-  const planning = planningSteps(material, figures.needed, option, project.currencyCode);
-  const buying = purchaseSteps(figures, lines, option, material.unit);
+  const planning = [
+    ...needSteps(figures, workingOf(material)),
+    ...quoteSteps(figures, option, project.currencyCode),
+  ];
+  const buying = purchaseSteps(figures, lines, option);
 
   return (
     <Screen>

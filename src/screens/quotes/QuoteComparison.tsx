@@ -8,10 +8,15 @@ import { Caption } from '@/components/ui/Text';
 import { useStack } from '@/navigation/routes';
 import { compare } from '@/planning/comparison';
 import { isActive } from '@/planning/lifecycle';
-import { betterSwitch, type MaterialFigures } from '@/planning/materialFigures';
+import {
+  betterSwitch,
+  finishWith,
+  isPartBought,
+  type MaterialFigures,
+} from '@/planning/materialFigures';
 import type { Project } from '@/planning/records';
 import { describeSwitch } from '@/planning/wording/phrases';
-import { verdictOn } from '@/planning/wording/verdict';
+import { verdictOn, verdictOnFinishing } from '@/planning/wording/verdict';
 import { useQuoteCommands } from './useQuoteCommands';
 
 interface QuoteComparisonProps {
@@ -27,7 +32,9 @@ export function QuoteComparison({ project, figures }: QuoteComparisonProps) {
   const { selectedQuoteId, select, showQuoteMenu } = useQuoteCommands(material, currency);
   const canEdit = isActive(project);
   const comparison = compare(material, material.quotes);
-  const verdict = verdictOn(material, comparison.options, currency);
+  const finishing = canEdit && isPartBought(figures) ? verdictOnFinishing(figures, currency) : null;
+  const verdict = finishing ?? verdictOn(material, comparison.options, currency);
+  const toRecord = finishing?.purchase;
   const better = canEdit && betterSwitch(figures);
 
   if (!verdict) {
@@ -41,13 +48,29 @@ export function QuoteComparison({ project, figures }: QuoteComparisonProps) {
   }
   return (
     <>
-      <Notice tone="accent" icon="bulb-outline" title={verdict.headline} text={verdict.detail} />
+      <Notice
+        tone="accent"
+        icon={toRecord ? undefined : 'bulb-outline'}
+        title={verdict.headline}
+        text={(canEdit && verdict.advice) || verdict.detail}
+      >
+        {toRecord && (
+          <Button
+            label="Record purchase"
+            isCompact
+            onPress={() =>
+              navigation.navigate('Purchase', { projectId: project.id, quoteIds: [toRecord.id] })
+            }
+          />
+        )}
+      </Notice>
       <View role="radiogroup" aria-label="Quotes" className="gap-2.5">
         {comparison.options.map((option) => (
           <QuoteCard
             key={option.quote.id}
             option={option}
             comparison={comparison}
+            finish={finishing ? finishWith(option.quote, figures) : undefined}
             unit={material.unit}
             currency={currency}
             isSelected={option.quote.id === selectedQuoteId}
@@ -66,7 +89,7 @@ export function QuoteComparison({ project, figures }: QuoteComparisonProps) {
       </View>
       {/* These stand under the cards, so that a selection moves no card from under the finger. */}
       {canEdit && !figures.choice && (
-        <Caption className="text-center">Not planned yet. Tap a quote to select it.</Caption>
+        <Caption className="text-center">Tap a quote to select it.</Caption>
       )}
       {better && (
         <Notice

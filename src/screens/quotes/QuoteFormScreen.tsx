@@ -1,11 +1,14 @@
 import { QuoteFields } from '@/components/quotes/QuoteFields';
 import type { Routes, ScreenProps } from '@/navigation/routes';
-import { quoteForm, quoteValues } from '@/planning/input/quoteForm';
+import { quoteForm } from '@/planning/input/quoteForm';
 import { storesOf } from '@/planning/shopping';
 import { useMaterialFigures, usePlanOnOpening, useRuntime } from '@/store/hooks';
 import { EditorScreen } from '../editor/EditorScreen';
 import { useRecordId } from '../editor/subjects';
 import { useEditor } from '../editor/useEditor';
+
+/** The price switch and the preview. */
+const PREVIEW_ROOM = 200;
 
 interface QuoteEditorProps extends Required<Routes['QuoteForm']> {
   onAddAnother: () => void;
@@ -14,25 +17,28 @@ interface QuoteEditorProps extends Required<Routes['QuoteForm']> {
 function QuoteEditor({ projectId, materialId, quoteId, onAddAnother }: QuoteEditorProps) {
   const { actions } = useRuntime();
   const plan = usePlanOnOpening(projectId);
-  const { material } = useMaterialFigures(plan, materialId);
+  const figures = useMaterialFigures(plan, materialId);
+  const { material } = figures;
   const currency = plan.project.currencyCode;
   const saved = material.quotes.find(({ id }) => id === quoteId);
 
+  const reader = quoteForm(saved, material.unit, currency);
   const editor = useEditor({
     subject: { kind: 'quote', id: quoteId, isNew: !saved, projectId, materialId },
-    initial: quoteValues(saved),
-    reader: quoteForm(material.unit, currency),
+    reader,
     save: (input) => actions.saveQuote(material, input, quoteId),
   });
 
   return (
     <EditorScreen
       editor={editor}
+      answerRoom={PREVIEW_ROOM}
       onSaveAndAddAnother={saved ? undefined : () => editor.saveThen(onAddAnother)}
     >
       <QuoteFields
         form={editor.form}
-        material={material}
+        reader={reader}
+        figures={figures}
         currency={currency}
         quoteId={quoteId}
         stores={storesOf(plan)}

@@ -1,7 +1,7 @@
 import { suggestCurrencies } from '@/planning/input/currencies';
-import { materialValues } from '@/planning/input/materialForm';
+import { materialForm, requiredTextIn, workingOf } from '@/planning/input/materialForm';
 import { projectForm } from '@/planning/input/projectForm';
-import { purchaseForm, purchaseValues, readLines } from '@/planning/input/purchaseForm';
+import { lineValues, purchaseForm, readLines } from '@/planning/input/purchaseForm';
 import {
   describeLinePrices,
   figuresWithLines,
@@ -10,17 +10,19 @@ import {
 } from '@/planning/input/purchaseLines';
 import { quoteForm } from '@/planning/input/quoteForm';
 import { describeEffect } from '@/planning/wording/phrases';
-import { aJob, aQuote, plain } from '../../support/inputs';
+import { aJob, aProject, aQuote, plain } from '../../support/inputs';
 
 function read(reader, values) {
-  const { data, error } = reader.schema.safeParse(reader.read(values));
+  const { data, error } = reader.schema.safeParse(
+    reader.read({ ...reader.start('.'), ...values }, '.'),
+  );
   return data ?? error.issues[0].message;
 }
 
 describe('the project form', () => {
   const project = (values, saved) => {
     const all = { name: 'Bathroom', currencyCode: 'EUR', budget: '', ...values };
-    return read(projectForm(saved), all);
+    return read(projectForm(saved && aProject({ currencyCode: saved }), ''), all);
   };
 
   test('trims, takes any letter case, and tells no budget from a budget of 0', () => {
@@ -42,32 +44,65 @@ describe('the project form', () => {
     expect(project({ currencyCode: 'ZZZ' })).toMatch(/known currency/);
     expect(project({ currencyCode: 'ZZZ' }, 'ZZZ').currencyCode).toBe('ZZZ');
     expect(suggestCurrencies('swed')).toEqual(['SEK']);
+    expect(suggestCurrencies('dollar').slice(0, 3)).toEqual(['USD', 'CAD', 'AUD']);
+    expect(suggestCurrencies('euros')[0]).toBe('EUR');
   });
 });
 
 test('a price of 0 is valid, a blank one is not, and waste starts at 0', () => {
   const quote = (packPrice) =>
-    read(quoteForm('kg', 'EUR'), { label: 'Shed', packSize: '5', packPrice, note: '' });
+    read(quoteForm(undefined, 'kg', 'EUR'), { label: 'Shed', packSize: '5', packPrice, note: '' });
   expect(quote('0').packPrice).toBe(0);
   expect(quote('').packPrice).toBeUndefined();
-  expect(materialValues().wastePct).toBe('0');
+  expect(materialForm().start('.').wastePct).toBe('0');
+});
+
+test.each([
+  ['1.44', '24.95', 35.93],
+  ['1000', '0.0179', 17.9],
+  ['100', '1 ÷ 3', 33.33],
+])('a pack of %s at %s per unit costs %d', (packSize, packPrice, expected) => {
+  const values = { label: 'Yard', packSize, packPrice, pricedPer: 'unit' };
+  expect(read(quoteForm(undefined, 'm²', 'EUR'), values).packPrice).toBe(expected);
+});
+
+test('the switch changes only how an untouched saved price is shown', () => {
+  const form = quoteForm(aQuote(7000, 9.15), 'pcs', 'EUR');
+  const packPrice = form.savedPriceText({ packSize: '7000', pricedPer: 'unit' }, '.');
+  expect(packPrice).toBe('0.0013');
+  expect(read(form, { pricedPer: 'unit', packPrice }).packPrice).toBe(9.15);
+  expect(read(form, { pricedPer: 'unit', packPrice, keepsSavedPrice: false }).packPrice).toBe(9.1);
+});
+
+test('a required quantity keeps its sum, which gives way in another unit only if it has units', () => {
+  const save = (requiredQty) => read(materialForm(), { name: 'Tiles', unit: 'm²', requiredQty });
+  const [withUnits, bare] = [save('21,6-80cm*2m'), save('4x5')];
+  expect(materialForm(withUnits).start('.').requiredQty).toBe('21.6 − 80 cm × 2 m');
+  expect([withUnits, bare].map((saved) => requiredTextIn('cm²', saved, '.'))).toEqual([
+    '20',
+    '4 × 5',
+  ]);
+  expect(workingOf({ ...bare, requiredQty: 21 })).toBeNull();
 });
 
 describe('the lines of a purchase', () => {
   const quotes = [aQuote(5, 8), aQuote(20, 30)];
   const { plan, figures, lines } = aJob({ quotes, selected: 0, bought: [[4, 5]] });
-  const rest = lineFor(figures, quotes[0]);
+  const rest = lineValues(lineFor(figures, quotes[0]), '.');
+  const [large, unquoted] = [quotes[1], null].map((quote) =>
+    lineValues(lineFor(figures, quote), '.'),
+  );
   const figuresById = (typedLines, replaced = []) =>
     figuresWithLines(readLines(typedLines, plan), plan.materials, replaced);
   const effect = (...args) => plain(describeEffect(figuresById(...args).get('m'), 'kg'));
 
   test('offers the packs that remain', () => {
-    expect([rest.packsBought, lineFor(figures, quotes[1]).packsBought]).toEqual(['2', '1']);
+    expect([rest.packsBought, large.packsBought]).toEqual(['2', '1']);
     expect(effect([rest])).toBe('Covers the need, 4.7 kg extra');
   });
 
   test('reads a pack size with its unit, as a quote does', () => {
-    const values = { ...purchaseValues(), amountPaid: '8', lines: [{ ...rest, packSize: '5 kg' }] };
+    const values = { amountPaid: '8', lines: [{ ...rest, packSize: '5 kg' }] };
     expect(read(purchaseForm(plan), values).lines[0].packSize).toBe(5);
   });
 
@@ -78,10 +113,12 @@ describe('the lines of a purchase', () => {
   test('is estimated only while every line is a quoted pack', () => {
     const estimate = (typedLines) =>
       quotedEstimate(readLines(typedLines, plan), figuresById(typedLines))?.toFixed();
-    expect(estimate([rest, lineFor(figures, quotes[1])])).toBe('46');
-    expect(
-      [[], [rest, lineFor(figures, null)], [{ ...rest, packSize: '10' }]].map(estimate),
-    ).toEqual([undefined, undefined, undefined]);
+    expect(estimate([rest, large])).toBe('46');
+    expect([[], [rest, unquoted], [{ ...rest, packSize: '10' }]].map(estimate)).toEqual([
+      undefined,
+      undefined,
+      undefined,
+    ]);
   });
 
   test('sets line prices against the amount paid', () => {

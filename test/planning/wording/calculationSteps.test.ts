@@ -1,11 +1,13 @@
-import { planningSteps, purchaseSteps } from '@/planning/wording/calculationSteps';
+import { workingOf } from '@/planning/input/materialForm';
+import { needSteps, purchaseSteps, quoteSteps } from '@/planning/wording/calculationSteps';
 import { aJob, aQuote, plain } from '../../support/inputs';
 
 function stepsOf(job) {
   const { material, figures, options, lines } = aJob(job);
   const steps = [
-    ...planningSteps(material, figures.needed, options[0], 'EUR'),
-    ...purchaseSteps(figures, lines, options[0], 'kg'),
+    ...needSteps(figures, workingOf({ ...material, requiredSum: job.sum })),
+    ...quoteSteps(figures, options[0], 'EUR'),
+    ...purchaseSteps(figures, lines, options[0]),
   ];
   return steps.flatMap(({ working, result, note, tip }) =>
     [`${working} ${result}`, note, tip ?? []].flat().map(plain),
@@ -17,7 +19,7 @@ test('the steps for 23 kg + 10% in 5 kg packs, with four bought', () => {
     '23 × (1 + 10/100) = 25.3 kg',
     'Required quantity plus waste',
     'ceil(25.3 / 5) = 6',
-    '5 packs would leave you 0.3 kg short',
+    '5.06, rounded up: 5 packs would leave you 0.3 kg short',
     'The last pack is there only for the waste allowance: 5 packs cover up to 8.69% waste.',
     '6 × 8.00 = 48.00',
     'Packs times pack price, in EUR',
@@ -38,7 +40,15 @@ test.each([
   [{ quotes: [aQuote(15, 19.9)] }, '19.90 / 15 ≈ 1.33 per kg'],
   [{ quotes: [aQuote(1000, 9.15)] }, '9.15 / 1,000 × 100 ≈ 0.92 per 100 kg'],
   [{ quotes: [aQuote(1e6, 1)] }, '1.00 / 1,000,000 × 1,000 is under 0.01 per 1,000 kg'],
-  [{ quotes: [aQuote(30, 1)] }, 'One pack covers the whole need'],
+  [{ quotes: [aQuote(30, 1)] }, 'About 0.84, rounded up: one pack covers it'],
+  [{ sum: '20 + 3', quotes: [aQuote(5, 8)] }, '20 + 3 = 23 kg'],
+  [{ need: [3.3333, 0], sum: '10 ÷ 3', quotes: [aQuote(5, 8)] }, '10 ÷ 3 ≈ 3.3333 kg'],
+  [{ need: [2.33, 0, 1.25], quotes: [aQuote(5, 8)] }, '2.33 − 1.25 = 1.08 kg'],
+  [{ need: [2, 0, 3], quotes: [aQuote(5, 8)] }, 'max(0, 2 − 3) = 0 kg'],
+  [
+    { need: [25, 10], quotes: [aQuote(5, 8)] },
+    'The last pack is there only for the waste allowance: 5 packs cover the job if nothing is wasted.',
+  ],
   [{ need: [1.2345, 12.34], quotes: [aQuote(1, 1)] }, '1.2345 × (1 + 12.34/100) = 1.3868373 kg'],
   [{ need: [1_000_000.0001, 0], quotes: [aQuote(1e6, 1)] }, '1,000,000 − 1,000,000.0001 ≈ 0 kg'],
   [{ quotes: [aQuote(5, 8)], bought: [[6, 5]] }, 'max(0, 25.3 − 30) = 0 kg'],

@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
-import { Caption, TABULAR, Text } from '../Text';
+import { Caption, Text } from '../Text';
+import { GrowingInput } from './GrowingInput';
 
 type InputProps = ComponentProps<typeof TextInput>;
 
@@ -28,6 +29,10 @@ interface FieldBoxProps extends InputProps, FieldLook {
   label: string;
   isFocused: boolean;
   isFaulty: boolean;
+  /** Whether long text wraps, and the box grows with it. */
+  grows?: boolean;
+  /** Stands in the box, under the text. */
+  below?: ReactNode;
 }
 
 export function edgeOf(isFocused: boolean, isFaulty: boolean): string {
@@ -44,6 +49,8 @@ export function FieldBox({
   beside,
   isFocused,
   isFaulty,
+  grows,
+  below,
   ...input
 }: FieldBoxProps) {
   return (
@@ -60,19 +67,27 @@ export function FieldBox({
                 {prefix}
               </Text>
             )}
-            <TextInput
-              aria-invalid={isFaulty}
-              className={`min-w-11 flex-1 py-2.5 font-regular text-ink outline-none ${icon ? 'min-h-11 text-pill' : 'min-h-11.5 text-field'}`}
-              style={TABULAR}
-              submitBehavior="submit"
-              {...input}
-            />
+            {grows ? (
+              <GrowingInput
+                aria-invalid={isFaulty}
+                className="min-h-11.5 py-3.25 font-regular text-field"
+                {...input}
+              />
+            ) : (
+              <TextInput
+                aria-invalid={isFaulty}
+                className={`min-w-11 flex-1 py-2.5 font-regular text-ink outline-none ${icon ? 'min-h-11 text-pill' : 'min-h-11.5 text-field'}`}
+                submitBehavior="submit"
+                {...input}
+              />
+            )}
             {!!suffix && (
               <Text size="row" color="muted">
                 {suffix}
               </Text>
             )}
           </View>
+          <View className="px-3">{below}</View>
         </View>
         {beside}
       </View>

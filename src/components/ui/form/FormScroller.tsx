@@ -1,9 +1,13 @@
 import { createContext, use, useRef, useState, type PropsWithChildren } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const USUAL_KEYBOARD = 300;
+const HEADER_AND_FIELD = 136;
 
 interface FormScroll {
   /** Scrolls by as much as the form next grows, so that a control below the growth stays under the finger. */
@@ -15,12 +19,17 @@ const FormScrollContext = createContext<FormScroll | null>(null);
 export const useFormScroll = (): FormScroll | null => use(FormScrollContext);
 
 interface FormScrollerProps extends PropsWithChildren {
-  /** The room to keep between the focused field and the keyboard. */
-  clearance: number;
+  /** Of the bar that rides on the keyboard. */
+  footerHeight: number;
+  /** What to keep in view under the focused field, as far as the screen has room. */
+  answerRoom: number;
 }
 
 /** A form's fields. It keeps the focused one in view, and a drag hides the keyboard. */
-export function FormScroller({ clearance, children }: FormScrollerProps) {
+export function FormScroller({ footerHeight, answerRoom, children }: FormScrollerProps) {
+  const { height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const spare = height - top - HEADER_AND_FIELD - footerHeight - USUAL_KEYBOARD;
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const place = useRef({ offset: 0, height: 0, isHeld: false });
   const [scroll] = useState<FormScroll>(() => ({
@@ -39,7 +48,7 @@ export function FormScroller({ clearance, children }: FormScrollerProps) {
     <KeyboardAwareScrollView
       ref={scroller}
       testID="form"
-      bottomOffset={clearance}
+      bottomOffset={footerHeight + Math.max(0, Math.min(answerRoom, spare))}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       scrollEventThrottle={16}

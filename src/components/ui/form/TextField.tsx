@@ -5,8 +5,8 @@ import { FieldMessage } from './FieldMessage';
 import { useField, type FieldProps } from './useField';
 
 interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, FieldLook {
-  /** Shorter text is unfinished, not wrong, until the user leaves the field. */
-  minLength?: number;
+  /** Holds its message back until the user leaves the field, as a blank one does. */
+  isUnfinished?: boolean;
 }
 
 /** In a note, the return key starts a new line. */
@@ -22,11 +22,11 @@ export function TextField<Values extends FieldValues>({
   name,
   label,
   next,
-  minLength = 1,
+  isUnfinished,
   ...look
 }: TextFieldProps<Values>) {
   const { text, input, isFocused, isLeft, fault } = useField({ form, name, label, next });
-  const message = isLeft || text.trim().length >= minLength ? fault : undefined;
+  const message = isLeft || (text.trim() !== '' && !isUnfinished) ? fault : undefined;
   return (
     <View>
       <FieldBox

@@ -13,7 +13,11 @@ import { usePalette } from '@/theme/usePalette';
 export type Form<Values extends FieldValues> = Pick<
   UseFormReturn<Values, unknown, unknown>,
   'control' | 'getValues' | 'setValue' | 'setFocus'
->;
+> & {
+  decimalMark: '.' | ',';
+  /** Tells the field that had focus before that the user has moved on. */
+  enterField(name: string, onMovedOn: () => void): void;
+};
 
 /** Makes `setValue` count as the user's own change. */
 export const AS_TYPED = { shouldDirty: true, shouldValidate: true };
@@ -24,6 +28,8 @@ export interface FieldProps<Values extends FieldValues> {
   label: string;
   /** The field that Next moves to. Without one the key is Done, which hides the keyboard. */
   next?: FieldPath<Values>;
+  /** Called before the user's own change to the text. */
+  onEdit?: () => void;
 }
 
 /** Binds a text input to a form. `fault` is set while the field fails, shown or not. */
@@ -32,6 +38,7 @@ export function useField<Values extends FieldValues>({
   name,
   label,
   next,
+  onEdit,
 }: FieldProps<Values>) {
   const { field, fieldState, formState } = useController({ control: form.control, name });
   const { ref, value, onChange, onBlur } = field;
@@ -44,27 +51,34 @@ export function useField<Values extends FieldValues>({
   const { submitCount } = formState;
   const isBeingTyped = typedAtSubmit === submitCount;
 
+  function setText(typed: string) {
+    setTypedAtSubmit(submitCount);
+    onEdit?.();
+    onChange(typed);
+  }
+
   const input = {
     'aria-label': label,
     value: text,
     placeholderTextColor: palette.muted,
     returnKeyType: next ? 'next' : 'done',
-    onChangeText(typed) {
-      setTypedAtSubmit(submitCount);
-      onChange(typed);
+    onChangeText: setText,
+    onFocus() {
+      setIsFocused(true);
+      form.enterField(name, onBlur);
     },
-    onFocus: () => setIsFocused(true),
     onBlur() {
       setIsFocused(false);
       setTypedAtSubmit(null);
-      onBlur();
+      // Hiding the keyboard is not leaving a field that was never typed in.
+      if (typedAtSubmit !== null) onBlur();
     },
     onSubmitEditing: () => (next ? form.setFocus(next) : Keyboard.dismiss()),
   } satisfies TextInputProps;
 
   return {
     text,
-    setText: (typed: string) => onChange(typed),
+    setText,
     input: { ...input, ref },
     isFocused,
     fault: fieldState.error?.message,

@@ -1,0 +1,111 @@
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import type { Numeric } from '@/planning/decimal';
+import type { PriceBasis, QuoteForm, QuoteValues } from '@/planning/input/quoteForm';
+import type { MaterialFigures } from '@/planning/materialFigures';
+import type { Pack } from '@/planning/packs';
+import { unitBasis, unitPriceOf } from '@/planning/unitPrice';
+import { formatMoney, formatPer, formatUnitPrice, perUnit } from '@/planning/wording/format';
+import { FieldPair, NumberField } from '../numbers/NumberField';
+import { AS_TYPED, type Form } from '../ui/form/useField';
+import { Spread } from '../ui/Spread';
+import { Tabs } from '../ui/Tabs';
+import { Caption } from '../ui/Text';
+
+export interface PackFieldsProps {
+  form: Form<QuoteValues>;
+  reader: QuoteForm;
+  figures: MaterialFigures;
+  currency: string;
+}
+
+/** The size and the price of a pack as they read now, or null while either fails. */
+export function useTypedPack({ form, reader }: PackFieldsProps): Pack | null {
+  return useWatch({
+    control: form.control,
+    compute(values: QuoteValues) {
+      const { packSize, packPrice } = reader.read(values, form.decimalMark);
+      return packSize && typeof packPrice === 'number' ? { packSize, packPrice } : null;
+    },
+  });
+}
+
+/** The price the other way round from how it is typed. */
+function OtherPrice({ pricedPer, ...props }: PackFieldsProps & { pricedPer: PriceBasis }) {
+  const pack = useTypedPack(props);
+  if (!pack) return null;
+  const { quotes, unit } = props.figures.material;
+  const money = (amount: Numeric) => formatMoney(amount, props.currency);
+  const unitPrice = unitPriceOf(pack, unitBasis([...quotes, pack]));
+  return (
+    <Caption weight="semibold" color="accent">
+      {pricedPer === 'unit'
+        ? `= ${money(pack.packPrice)} a pack`
+        : `${formatUnitPrice(unitPrice, money)} ${formatPer(unitPrice, unit)}`}
+    </Caption>
+  );
+}
+
+/** A pack's size, and its price as the shelf gives it: per pack or per unit. */
+export function PackFields(props: PackFieldsProps) {
+  const { form, reader } = props;
+  const [packSize, pricedPer] = useWatch({
+    control: form.control,
+    name: ['packSize', 'pricedPer'],
+  });
+  const rules = reader.rules({ packSize, pricedPer }, form.decimalMark);
+  const per = perUnit(props.figures.material.unit);
+
+  function handleTouchPrice() {
+    if (form.getValues('keepsSavedPrice')) form.setValue('keepsSavedPrice', false);
+  }
+
+  function handleSwitch(basis: PriceBasis) {
+    if (form.getValues('keepsSavedPrice')) {
+      form.setValue(
+        'packPrice',
+        reader.savedPriceText({ packSize, pricedPer: basis }, form.decimalMark),
+      );
+    }
+    form.setValue('pricedPer', basis, AS_TYPED);
+  }
+
+  return (
+    <>
+      <FieldPair>
+        <NumberField
+          form={form}
+          name="packSize"
+          label="Pack size"
+          rule={rules.packSize}
+          next="packPrice"
+          onEdit={pricedPer === 'unit' ? handleTouchPrice : undefined}
+          isPaired
+        />
+        <NumberField
+          form={form}
+          name="packPrice"
+          label={pricedPer === 'unit' ? `Price ${per}` : 'Pack price'}
+          rule={rules.packPrice}
+          onEdit={handleTouchPrice}
+          isPaired
+        />
+      </FieldPair>
+      <Spread className="gap-y-1">
+        <View className="max-w-full grow basis-text-sm">
+          <OtherPrice {...props} pricedPer={pricedPer} />
+        </View>
+        <View className="max-w-full grow basis-text-xl">
+          <Tabs
+            tabs={[
+              { name: 'pack', label: 'Per pack' },
+              { name: 'unit', label: per.replace('per', 'Per') },
+            ]}
+            selected={pricedPer}
+            onSelect={handleSwitch}
+          />
+        </View>
+      </Spread>
+    </>
+  );
+}
