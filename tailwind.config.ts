@@ -53,7 +53,14 @@ export default {
     ),
     extend: {
       spacing: mapValues(
-        { 'text-xs': 26, 'text-sm': 104, 'text-md': 128, 'text-lg': 160, 'text-xl': 208 },
+        {
+          'text-xs': 26,
+          'text-button': 66,
+          'text-sm': 104,
+          'text-md': 128,
+          'text-lg': 160,
+          'text-xl': 208,
+        },
         textRoom,
       ),
       borderRadius: mapValues(radii, (radius) => `${radius}px`),

@@ -1,4 +1,5 @@
 import countryToCurrency from 'country-to-currency';
+import { showToast } from '@/components/ui/toast';
 import type { Device } from '@/device/device';
 import { expoCrypto } from '@/device/expo/crypto';
 import { regionDecimalMark } from '@/device/expo/region';
@@ -33,6 +34,10 @@ export const browserDevice: Device = {
   regionCurrency: () =>
     CURRENCIES[new Intl.Locale(navigator.language).maximize().region ?? ''] ?? null,
   decimalMark: regionDecimalMark,
+  async shareText(text) {
+    await navigator.clipboard.writeText(text);
+    showToast('Copied. A phone opens its share sheet here');
+  },
   playHaptic: () => undefined,
   onBackKey: onEscapeKey,
 };

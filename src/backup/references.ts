@@ -1,3 +1,4 @@
+import { moneyOf, movementsByMaterial, quantityOf } from '@/planning/ledger';
 import { MAX_PHOTOS } from '@/planning/limits';
 import { groupBy } from '@/planning/lists';
 import type { Records } from '@/planning/records';
@@ -30,7 +31,7 @@ export function checkReferences(records: Records): void {
   const projects = byId('projects');
   const materials = byId('materials');
   const quotes = byId('quotes');
-  const batches = byId('batches');
+  const purchases = byId('batches');
   byId('lines');
   byId('images');
   const photosOf = groupBy(records.images, (image) => image.ownerType + image.ownerId);
@@ -55,18 +56,31 @@ export function checkReferences(records: Records): void {
   check(
     'lines',
     ({ batchId, materialId, quoteId }) =>
-      missing(batchId, batches, 'purchase') ||
+      missing(batchId, purchases, 'purchase') ||
       missing(materialId, materials, 'material') ||
-      (batches.get(batchId)?.projectId !== materials.get(materialId)?.projectId &&
+      (purchases.get(batchId)?.projectId !== materials.get(materialId)?.projectId &&
         'refers to a material of another project') ||
       strayQuote(quoteId, materialId),
+  );
+  const linesOf = groupBy(records.lines, ({ batchId }) => batchId);
+  const movements = movementsByMaterial(
+    records.batches.map(({ id, kind }) => ({ kind, lines: linesOf.get(id) ?? [] })),
+  );
+  const purchasesIn = groupBy(records.batches, ({ projectId }) => projectId);
+  check(
+    'materials',
+    ({ id }) => quantityOf(movements.get(id)).lt(0) && 'has more returned than bought',
+  );
+  check(
+    'projects',
+    ({ id }) => moneyOf(purchasesIn.get(id) ?? []).actual.lt(0) && 'has more refunded than paid',
   );
   check(
     'images',
     ({ id, ownerType, ownerId }) =>
       (ownerType === 'material'
         ? missing(ownerId, materials, 'material')
-        : missing(ownerId, batches, 'purchase')) ||
+        : missing(ownerId, purchases, 'purchase')) ||
       (photosOf.get(ownerType + ownerId)?.[MAX_PHOTOS]?.id === id &&
         `is one more than the ${MAX_PHOTOS} that a material or purchase can have`),
   );

@@ -17,7 +17,9 @@ export interface Device {
   /** The ISO 4217 code of the phone's region, if it has one. */
   regionCurrency(): string | null;
   decimalMark(): DecimalMark;
-  /** A light haptic, for a selection. */
+  /** Hands the text to the system's share sheet. */
+  shareText(text: string): Promise<unknown>;
+  /** A light haptic, for a selection or a tick. */
   playHaptic(): void;
   /** Takes over the system's back key. Returns the function that gives it back. */
   onBackKey(handler: () => void): () => void;

@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { PurchaseKind } from '@/planning/ledger';
 import type { PhotoOwner } from '@/planning/records';
 
 /** A form with no id, or with one that is not saved yet, makes a new record. */
@@ -14,12 +15,17 @@ export type Routes = {
   Material: { projectId: string; materialId: string };
   QuoteForm: { projectId: string; materialId: string; quoteId?: string };
   Calculation: { projectId: string; materialId: string; quoteId: string };
-  Purchases: { projectId: string };
+  Purchases: { projectId: string; tab: 'To buy' | 'Bought' };
   Purchase: {
     projectId: string;
     purchaseId?: string;
     /** A new purchase starts with what is still short, in the packs of these quotes. */
     quoteIds?: string[];
+    kind?: PurchaseKind;
+    /** The purchase that a new return starts from. */
+    returnOf?: string;
+    /** The material whose line to scroll to. */
+    atMaterial?: string;
   };
   Viewer: { owner: PhotoOwner; index: number };
   Backup: undefined;

@@ -5,7 +5,7 @@ import { photo, photoOwner } from './schemas';
 export const unfinished = z.object({
   draft: z.nullable(
     z.object({
-      kind: z.enum(['project', 'material', 'quote', 'purchase']),
+      kind: z.enum(['project', 'material', 'quote', 'purchase', 'return']),
       /** A new record has its id from the start, so that it is never saved twice. */
       id: z.string(),
       isNew: z.boolean(),

@@ -9,7 +9,11 @@ export interface MaterialFigures {
   needed: Decimal;
   /** That, less what was already in hand. */
   toBuy: Decimal;
+  /** Bought − returned. */
   purchased: Decimal;
+  /** What the purchases miss of `toBuy`. */
+  gap: Decimal;
+  /** The gap, unless the user has said that they have enough. */
   shortage: Decimal;
   extra: Decimal;
   isCovered: boolean;
@@ -21,13 +25,15 @@ export interface MaterialFigures {
 
 export function figuresOf(material: MaterialEntry, purchased: Decimal): MaterialFigures {
   const toBuy = toBuyFor(material);
-  const shortage = material.hasEnough ? ZERO : shortOf(toBuy, purchased);
+  const gap = shortOf(toBuy, purchased);
+  const shortage = material.hasEnough ? ZERO : gap;
   const quote = material.quotes.find(({ id }) => id === material.selectedQuoteId);
   return {
     material,
     needed: neededFor(material),
     toBuy,
     purchased,
+    gap,
     shortage,
     extra: max(ZERO, purchased.minus(toBuy)),
     isCovered: shortage.eq(0),

@@ -1,13 +1,14 @@
 import { decimal, max, sum, ZERO, type Decimal } from './decimal';
-import { quantityOf } from './ledger';
-import { groupBy } from './lists';
+import { moneyOf, movementsByMaterial, quantityOf } from './ledger';
 import { figuresOf, type MaterialFigures } from './materialFigures';
 import type { Project, ProjectEntry, PurchaseEntry } from './records';
 
 /** Materials with no selected quote count in `unplanned` alone. */
 export interface Totals {
   planned: Decimal;
+  /** Paid − refunded. */
   actual: Decimal;
+  refunded: Decimal;
   /** Actual − planned. */
   variance: Decimal;
   /** Budget − the larger of planned and actual. Null without a budget. */
@@ -18,6 +19,8 @@ export interface Totals {
   /** Zero when the forecast is within the budget, or there is none. */
   forecastOverBudget: Decimal;
   unplanned: number;
+  /** Whether any quote is selected. */
+  hasPlan: boolean;
 }
 
 /** A project with every figure worked out. */
@@ -38,12 +41,14 @@ function totalsOf(
 ): Totals {
   const choices = materials.flatMap(({ choice }) => choice ?? []);
   const planned = sum(choices.map(({ cost }) => cost));
-  const actual = sum(purchases.map(({ amountPaid }) => amountPaid));
+  const { actual, refunded } = moneyOf(purchases);
   const stillToBuy = sum(choices.map(({ remaining }) => remaining.cost));
   const forecast = actual.plus(stillToBuy);
   return {
     planned,
     actual,
+    refunded,
+    hasPlan: choices.length > 0,
     variance: actual.minus(planned),
     budgetRemaining: budget === null ? null : decimal(budget).minus(max(planned, actual)),
     stillToBuy,
@@ -55,13 +60,9 @@ function totalsOf(
 
 export function planProject(entry: ProjectEntry): ProjectPlan {
   const { project, purchases } = entry;
-  const linesOf = groupBy(
-    purchases.flatMap(({ lines }) => lines),
-    (line) => line.materialId,
-  );
-
+  const movements = movementsByMaterial(purchases);
   const materials = entry.materials.map((material) =>
-    figuresOf(material, quantityOf(linesOf.get(material.id) ?? [])),
+    figuresOf(material, quantityOf(movements.get(material.id))),
   );
 
   return {
@@ -77,3 +78,14 @@ export const findFigures = (
   plan: ProjectPlan,
   id: string | undefined,
 ): MaterialFigures | undefined => plan.materials.find(({ material }) => material.id === id);
+
+/** The project as it would stand without this purchase, for the form that edits it. */
+export function planWithout(plan: ProjectPlan, purchaseId: string): ProjectPlan {
+  const purchases = plan.purchases.filter(({ id }) => id !== purchaseId);
+  if (purchases.length === plan.purchases.length) return plan;
+  return planProject({
+    project: plan.project,
+    materials: plan.materials.map(({ material }) => material),
+    purchases,
+  });
+}

@@ -13,7 +13,7 @@ export type PhotoOwner = output<typeof schemas.photoOwner>;
 export type ProjectInput = output<typeof schemas.projectFields>;
 export type MaterialInput = output<typeof schemas.materialFields>;
 export type QuoteInput = output<typeof schemas.quoteInput>;
-export type LineInput = output<typeof schemas.lineFields>;
+export type LineInput = PurchaseInput['lines'][number];
 export type PurchaseInput = output<typeof schemas.purchaseInput>;
 
 /** Records of every kind, each list in order of entry. */

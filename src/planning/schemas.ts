@@ -121,7 +121,9 @@ export const photoOwner = z.extend(z.pick(photoRecord, { ownerType: true, ownerI
 });
 
 export const quoteInput = z.extend(quoteFields, { selects: z.boolean() });
-export const purchaseInput = z.extend(purchaseFields, { lines: z.array(lineFields) });
+export const purchaseInput = z.extend(purchaseFields, {
+  lines: z.array(z.extend(lineFields, { hasEnough: z.boolean() })),
+});
 
 /** The value as the schema reads it. Refuses with the first fault. */
 export function checked<Schema extends z.ZodMiniType>(

@@ -1,18 +1,18 @@
-import type { Database, Reader, Transaction } from '@/db/database';
-import { deleteMaterial, saveMaterial } from '@/db/services/materials';
+import type { Database, Transaction } from '@/db/database';
+import { deleteMaterial, markMaterials, saveMaterial } from '@/db/services/materials';
 import { addPhotos, deletePhoto, isOwnerSaved } from '@/db/services/photos';
 import {
   changeProjectStatus,
   copyProject,
   deleteProject,
-  readProjectEntry,
-  readProjects,
   saveProject,
 } from '@/db/services/projects';
 import { deletePurchase, savePurchase } from '@/db/services/purchases';
 import { deleteQuote, saveQuote, selectQuote } from '@/db/services/quotes';
 import type { Transition } from '@/planning/lifecycle';
+import type { MaterialMark } from '@/planning/marks';
 import type {
+  LineInput,
   Material,
   MaterialInput,
   Photo,
@@ -25,6 +25,7 @@ import type {
 } from '@/planning/records';
 import type { Drafts } from './drafts';
 import { afterReload, type ProjectStore } from './projectStore';
+import { createWritePath, readPlan } from './writePath';
 
 export type Actions = ReturnType<typeof createActions>;
 
@@ -39,18 +40,7 @@ export function createActions(
   drafts: Drafts,
   sweep: () => void,
 ) {
-  const reload = (reader: Reader, projectId: string) =>
-    Promise.all([readProjects(reader), readProjectEntry(reader, projectId)]);
-
-  /** The one write path. It reads the project again before it commits, so the store is the database. */
-  async function change<Result>(projectId: string, write: (tx: Transaction) => Promise<Result>) {
-    const { result, fresh } = await database.write(async (tx) => ({
-      result: await write(tx),
-      fresh: await reload(tx, projectId),
-    }));
-    store.setState((state) => afterReload(state, ...fresh));
-    return result;
-  }
+  const change = createWritePath(database, store);
 
   /** A form holds its record's photos until the first save, which takes them over. */
   const takeOverPhotos = (tx: Transaction, owner: PhotoOwner) =>
@@ -72,8 +62,8 @@ export function createActions(
   return {
     async loadProject(id: string) {
       if (store.getState().plans.has(id)) return;
-      const entry = await database.read((reader) => readProjectEntry(reader, id));
-      store.setState((state) => afterReload(state, state.projects, entry));
+      const plan = await database.read((reader) => readPlan(reader, id));
+      store.setState((state) => afterReload(state, state.projects, plan));
     },
     async saveProject(input: ProjectInput, id = database.newId()) {
       await change(id, (tx) => saveProject(tx, id, input));
@@ -94,6 +84,11 @@ export function createActions(
         await takeOverPhotos(tx, { projectId, ownerType: 'material', ownerId: id });
         return id;
       }),
+    markMaterials: (
+      projectId: string,
+      ids: readonly string[],
+      marks: Partial<Record<MaterialMark, boolean>>,
+    ) => change(projectId, (tx) => markMaterials(tx, projectId, ids, marks)),
     deleteMaterial: ({ projectId, id }: Material) =>
       change(projectId, (tx) => deleteMaterial(tx, projectId, id)).finally(sweep),
 
@@ -114,12 +109,19 @@ export function createActions(
     deleteQuote: (material: Material, id: string) =>
       change(material.projectId, (tx) => deleteQuote(tx, material, id)),
 
-    savePurchase: (projectId: string, input: PurchaseInput, id = database.newId()) =>
-      change(projectId, async (tx) => {
+    async savePurchase(projectId: string, input: PurchaseInput, id = database.newId()) {
+      const returned = input.kind === 'return' ? input.lines : [];
+      const materialsIn = (lines: LineInput[]) => lines.map(({ materialId }) => materialId);
+      const enough = materialsIn(returned.filter(({ hasEnough }) => hasEnough));
+      async function write(tx: Transaction) {
         await savePurchase(tx, projectId, id, input);
         await takeOverPhotos(tx, { projectId, ownerType: 'batch', ownerId: id });
-        return id;
-      }),
+        await markMaterials(tx, projectId, materialsIn(returned), { hasEnough: false });
+        await markMaterials(tx, projectId, enough, { hasEnough: true });
+      }
+      await change(projectId, write, enough);
+      return id;
+    },
     deletePurchase: ({ projectId, id }: Purchase) =>
       change(projectId, (tx) => deletePurchase(tx, projectId, id)).finally(sweep),
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
-import { planProject, type ProjectPlan } from '@/planning/projectPlan';
-import type { Project, ProjectEntry } from '@/planning/records';
+import type { ProjectPlan } from '@/planning/projectPlan';
+import type { Project } from '@/planning/records';
 import { keepUnchanged } from './keepUnchanged';
 
 export interface ProjectState {
@@ -21,13 +21,13 @@ export const createProjectStore = (projects: Project[]): ProjectStore =>
 export function afterReload(
   state: ProjectState,
   rows: Project[],
-  entry: ProjectEntry | undefined,
+  fresh: ProjectPlan | undefined,
 ): ProjectState {
   const projects = keepUnchanged(state.projects, rows);
   const plans = new Map<string, ProjectPlan>();
   for (const project of projects) {
     const known = state.plans.get(project.id);
-    const plan = project.id === entry?.project.id ? planProject(entry) : known;
+    const plan = project.id === fresh?.project.id ? fresh : known;
     if (plan) plans.set(project.id, keepUnchanged(known, { ...plan, project }));
   }
   return { projects, plans };

@@ -1,4 +1,4 @@
-import household from '../../dev/sample/household.backup.json';
+import household from '../fixtures/format-1.backup.json';
 import { fakeDevice } from '../fakes/device';
 import { memoryFolder } from '../fakes/files';
 import { memorySqlite } from '../fakes/sqlite';

@@ -101,6 +101,12 @@ const REFUSED = [
       'Purchase 1 (“Tessaly Tile Yard”) has no valid date.',
       (b) => (b.batches[0].date = '12/12/2026'),
     ],
+    [
+      'Material 2 (“Floor tiles”) has more returned than bought',
+      (b) => {
+        Object.assign(b, inSchema2(b), { appSchema: 2 }).batches[0].kind = 'return';
+      },
+    ],
     ['Project 2 is not a record.', (b) => (b.projects[1] = null)],
     [
       'Project 1 (“Bathroom refit”) refers to a project that is missing',

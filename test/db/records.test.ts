@@ -1,7 +1,7 @@
 import { openDatabase } from '@/db/database';
 import { deleteProject } from '@/db/services/projects';
 import { insertRecords, readRecords } from '@/db/services/records';
-import household from '../../dev/sample/household.backup.json';
+import household from '../fixtures/format-1.backup.json';
 import { nodeCrypto } from '../fakes/crypto';
 import { memorySqlite } from '../fakes/sqlite';
 import { inSchema2 } from '../support/inputs';

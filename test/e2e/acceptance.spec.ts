@@ -1,4 +1,4 @@
-import household from '../../dev/sample/household.backup.json';
+import household from '../fixtures/format-1.backup.json';
 import { buyFourBags, enterBathroom, expect, expectAll, RED, test } from './support/test';
 
 test.beforeEach(({ app }) => app.launch());
@@ -42,8 +42,8 @@ test('packs are compared, explained, selected and bought, and all of it outlives
   );
   await app.save({ Budget: 40 });
   await expect(app.figure('Planned total')).toHaveText('€48.00');
-  await expect(app.figure('Over budget')).toHaveText('€8.00');
-  await expect(app.figure('Over budget')).toHaveCSS('color', RED);
+  await expect(app.figure('Plan over budget')).toHaveText('€8.00');
+  await expect(app.figure('Plan over budget')).toHaveCSS('color', RED);
 
   await app.tap(/^Tile adhesive/);
   await buyFourBags(app);
@@ -69,7 +69,7 @@ test('completing warns of the shortage and makes the project read-only, until it
   await app.tap(/^Tile adhesive/);
   await expect(app.role('radio', /^Big bag/)).toBeDisabled();
   await expect(editing).toHaveCount(0);
-  await app.tap('Show calculation', 'Back', /^4 × 5/);
+  await app.tap('Show calculation', 'Back', /4 × 5\skg$/);
   await expect(app.figure('Amount paid')).toHaveText('€31.50');
   await expect(editing).toHaveCount(0);
 
@@ -123,7 +123,7 @@ test('a whole bathroom is entered, and all ten materials are then bought at once
   await expect(app.figure('Planned total')).toHaveText('€898.40');
 
   await app.tap('Record purchase', 'Add everything remaining', 'Use quoted €898.40', 'Save');
-  await expect(app.text('Everything is bought')).toBeVisible();
+  await expect(app.text('Nothing left to buy')).toBeVisible();
   await expect(app.text('Exactly on plan')).toBeVisible();
 });
 

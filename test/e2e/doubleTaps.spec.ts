@@ -1,4 +1,4 @@
-import household from '../../dev/sample/household.backup.json';
+import household from '../fixtures/format-1.backup.json';
 import { expect, test } from './support/test';
 
 test('on Continue, no form opens', async ({ app, page }) => {

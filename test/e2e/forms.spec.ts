@@ -29,7 +29,7 @@ test('a purchase comes back after Settings and a restart, with its lines and its
   await expect(app.lines).toContainText('Grout');
   await expect(app.page.getByAltText('Receipt 1')).toHaveJSProperty('naturalWidth', 300);
   await app.save();
-  await expect(app.button(/^Bathroom refit/)).toContainText('€798.10');
+  await expect(app.figure('Actual paid')).toHaveText('€798.10');
   await app.launch();
   await expect(app.button('Resume')).toHaveCount(0);
 });

@@ -99,7 +99,7 @@ test('a pack seen on the shelf is judged on finishing, and buying it leaves the 
   await expect(app.button('Switch')).toHaveCount(0);
   await app.tap('Record purchase', 'Use quoted €15.95', 'Save', 'Back');
   await expect(app.figure('Planned total')).toHaveText('€119.70');
-  await expect(app.text('Everything is bought')).toBeVisible();
+  await expect(app.text('Nothing left to buy')).toBeVisible();
 });
 
 test('what labels and tapes say is read, and a changed unit relabels a sum', async ({ app }) => {

@@ -25,7 +25,11 @@ function extreme() {
   return backup;
 }
 
-/** The taps that lead on to each screen and state, once the household is restored. */
+const tab = (name) => (app) => app.tap(app.role('tab', name));
+const check = (name) => (app) => app.tap(app.role('checkbox', name).first());
+const focus = (name) => (app) => app.field(name).focus();
+
+/** The taps and other steps that lead on to each screen and state, once the household is restored. */
 const TOUR = {
   'replace question': ['Replace local data'],
   backup: ['Replace', /^Export backup/, 'OK'],
@@ -33,7 +37,15 @@ const TOUR = {
   projects: ['Cancel', 'Back'],
   'over budget': [/^Garden deck/],
   'no purchases': ['Purchases'],
-  project: ['Back', 'Back', /^Bathroom refit/],
+  'a real job': ['Back', 'Back', /^Utility room/],
+  enough: [/^Metro tiles/],
+  'a sum in the calculation': ['Show calculation'],
+  'a sum': ['Back', 'Edit', focus('Required quantity')],
+  'a leftover': ['Close', 'Back', /^Ceiling paint/],
+  'priced per unit': [/^More for Quarnby/, 'Edit', tab(/^Per (?!pack)/), focus(/^Price per/)],
+  'a return in the list': ['Close', 'Discard', 'Back', /^Purchases/],
+  'return form': [/Returned 1/],
+  project: ['Close', 'Back', 'Back', /^Bathroom refit/],
   material: [/^Tile adhesive/],
   calculation: ['Show calculation'],
   'quote editor': ['Back', /^More for Quarnby/, 'Edit'],
@@ -41,7 +53,8 @@ const TOUR = {
   'blocked delete': ['Delete material'],
   'camera denied': ['OK', 'Add photo', 'Take photo'],
   purchases: ['Cancel', 'Close', 'Back', /^Purchases/],
-  'purchase form': ['Record purchase', /^Add Tile adhesive/, /^Add Edge trim/, 'Add line price'],
+  'to buy': [tab(/^To buy/), check(/^Tile adhesive/), check(/^(Grout|Floor)/)],
+  'purchase form': ['Record 2 ticked', 'Add line price'],
   calendar: [/^Date/],
   'discard question': [/ 15 /, 'Close'],
   'project menu': ['Discard', 'Back', /^More for/],
@@ -136,10 +149,15 @@ for (const { name, width, colorScheme = 'light', textSize = 100, backup = househ
     await app.tap(app.role('tab', 'Active'), 'New project');
     await app.save({ Name: 'Hall' });
     await inspect('no materials');
-    await app.tap('Add material');
+    await app.tap('Purchases', app.role('tab', 'To buy'));
+    await inspect('no list');
+    await app.tap('Back', 'Add material');
     await app.fill({ 'Required quantity': '6,200' });
     await app.button('Save').tap({ force: true });
     await inspect('failing fields');
+    await app.launch('?camera=denied');
+    await inspect('a draft');
+    await app.tap('Resume');
     await app.save({ Name: 'Paint', 'Required quantity': 5, Unit: 'L' });
     await inspect('no quotes');
     await app.tap('Back', 'Back', 'Backup');
@@ -152,7 +170,7 @@ for (const { name, width, colorScheme = 'light', textSize = 100, backup = househ
     await inspect('import preview');
 
     for (const [screen, taps] of Object.entries(TOUR)) {
-      await app.tap(...taps);
+      for (const step of taps) await (step instanceof Function ? step(app) : app.tap(step));
       await inspect(screen);
     }
   });

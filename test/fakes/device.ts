@@ -17,6 +17,7 @@ export async function fakeDevice({ sqlite, files = memoryFiles() } = {}) {
     pages: fakePages('loaded'),
     regionCurrency: () => 'EUR',
     decimalMark: () => '.',
+    shareText: jest.fn(async () => {}),
     playHaptic: jest.fn(),
     onBackKey: () => () => {},
   };

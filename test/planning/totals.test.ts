@@ -1,7 +1,8 @@
 import {
   describeForecast,
-  describePaidAgainstBudget,
+  describeStillToBuy,
   describeVariance,
+  whatIsOverBudget,
 } from '@/planning/wording/findings';
 import { aJob, aQuote, plain } from '../support/inputs';
 
@@ -36,16 +37,27 @@ test.each([
 test('a forecast over budget says so, though the plan is within it', () => {
   const job = { paid: 40, bought: [[4, 5]] };
   expect(describeForecast(planned48({ ...job, budget: 50 })).text).toBe(
-    'That would be €6.00 over budget',
+    'Heading €6.00 over budget',
   );
   expect(describeForecast(planned48({ ...job, budget: 56 }))).toBeNull();
 });
 
-test('a finished project sets what was paid against its budget', () => {
-  expect(describePaidAgainstBudget(planned48({ budget: 40, paid: 31.5 }))).toEqual({
-    text: '€8.50 under budget',
-    mood: 'good',
-  });
+test.each([
+  [{ budget: 40, paid: 31.5 }, 'Plan'],
+  [{ budget: 40, paid: 31.5, status: 'completed' }, 'Plan'],
+  [{ budget: 50, paid: 60 }, 'Paid'],
+  [{ budget: 50, paid: 40, status: 'completed' }, null],
+])('with %j there is one budget verdict, and no forecast beside it', (job, culprit) => {
+  const plan = planned48({ ...job, bought: [[4, 5]] });
+  expect([whatIsOverBudget(plan.totals), describeForecast(plan)]).toEqual([culprit, null]);
+});
+
+test('with no quote selected, that is said in place of figures', () => {
+  const plan = planned48({ selected: undefined });
+  expect([describeStillToBuy(plan), describeVariance(plan).text]).toEqual([
+    { state: 'Nothing is planned yet' },
+    'Nothing is planned yet',
+  ]);
 });
 
 test('an unplanned material is counted and short, but costs nothing', () => {

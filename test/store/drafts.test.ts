@@ -1,5 +1,5 @@
 import { resumedValues } from '@/planning/drafts';
-import { purchaseForm } from '@/planning/input/purchaseForm';
+import { purchaseForm, startPurchase } from '@/planning/input/purchaseForm';
 import { startApp, startWithBathroom } from '../support/app';
 import { aJob, aMaterial, aProject, aPurchase, aQuote } from '../support/inputs';
 
@@ -70,7 +70,9 @@ test('a resumed form keeps what still fits the data', () => {
   const line = { materialId: 'm', quoteId: 'gone', packsBought: '2', packSize: '5', linePrice: '' };
   const typed = { store: 'Yard', note: 7, lines: [line, { ...line, materialId: 'gone' }, null] };
   expect(
-    purchaseForm(plan).refit(resumedValues(purchaseForm(plan).start('.'), typed)),
+    purchaseForm(plan, startPurchase(plan)).refit(
+      resumedValues(purchaseForm(plan, startPurchase(plan)).start('.'), typed),
+    ),
   ).toMatchObject({
     store: 'Yard',
     note: '',

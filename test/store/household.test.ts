@@ -1,7 +1,9 @@
 import { compare } from '@/planning/comparison';
-import { shoppingList, storesOf } from '@/planning/shopping';
+import { storesOf } from '@/planning/listToBuy';
+import { listAsText } from '@/planning/wording/sharedList';
 import figures from '../fixtures/household.figures.json';
 import { startWithHousehold } from '../support/app';
+import { plain } from '../support/inputs';
 
 async function planOf(name) {
   const app = await startWithHousehold();
@@ -48,14 +50,23 @@ test.each(figures)('every figure of $name', async (expected) => {
   }).toEqual(expected);
 });
 
-test('the shopping list keeps each store together, with unplanned materials last', async () => {
+test('the list to buy reads store by store, with unplanned materials last', async () => {
   const plan = await planOf('Bathroom refit');
-  expect(shoppingList(plan).map(({ material }) => material.name)).toEqual([
-    'Tile adhesive',
-    'Grout',
-    'Silicone',
-    'Edge trim',
-    'Grout sealer',
-  ]);
+  expect(plain(listAsText(plan))).toBe(`To buy for Bathroom refit
+
+Brindlow DIY
+• Tile adhesive: 2 × 15 kg, €39.80
+• Grout: 3 × 2 kg, €28.20
+• Silicone: 2 × 310 ml, €17.50
+Subtotal €85.50
+
+Tessaly Tile Yard
+• Edge trim: 1 × 2.5 m, €12.40
+Subtotal €12.40
+
+Not planned
+• Grout sealer: 0.4 L
+
+Total €97.90, without what is not planned`);
   expect(storesOf(plan)).toEqual(['Brindlow DIY', 'Quarnby Trade', 'Tessaly Tile Yard']);
 });

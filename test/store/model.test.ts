@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 import { isActive } from '@/planning/lifecycle';
+import { isRowToBuy } from '@/planning/listToBuy';
 import { Refusal } from '@/planning/Refusal';
 import { ownerOf, startApp, startWithBathroom, withoutDate } from '../support/app';
 import { money, name, quantity, text, waste } from '../support/arbitraries';
-import { aLine, aMaterial, aPurchase, SEEDED } from '../support/inputs';
+import { aLine, aMaterial, aPurchase, aReturn, SEEDED } from '../support/inputs';
 
 const project = (step) => ({
   name: step.name,
@@ -16,6 +17,7 @@ const material = (step) =>
     unit: step.name,
     requiredQty: step.quantity,
     wastePct: step.waste,
+    alreadyHave: step.packs > 6 ? step.packs : null,
     notes: step.note,
   });
 const quote = (step) => ({
@@ -51,6 +53,21 @@ const OPERATIONS = {
       m.projectId,
       purchase(step, { lines: [aLine(m.id, step.packs, step.quantity, q?.id)] }),
     ),
+  addTick: ({ actions }, _, { m }) =>
+    m && actions.markMaterials(m.projectId, [m.id], { isTicked: true }),
+  haveEnough: ({ actions }, step, { m }) =>
+    m && actions.markMaterials(m.projectId, [m.id], { hasEnough: step.packs > 2 }),
+  addReturn: ({ actions }, step, { b, line }) =>
+    line &&
+    actions.savePurchase(
+      b.projectId,
+      aReturn({
+        amountPaid: step.pick % 3 ? b.amountPaid : step.money,
+        lines: [
+          { ...line, packsBought: Math.ceil(step.packs / 3), hasEnough: step.packs % 2 === 0 },
+        ],
+      }),
+    ),
   editPurchase: ({ actions }, step, { b }) =>
     b && actions.savePurchase(b.projectId, purchase(step), b.id),
   addReceipt({ device, intake }, step, { b }) {
@@ -80,17 +97,23 @@ const scaled = (value, places) => BigInt(value.toFixed(places).replace('.', ''))
 /** Planned and paid in cents, worked out in integers apart from the app's own arithmetic. */
 function expectedTotals({ materials, quotes, batches }, projectId) {
   let [planned, actual] = [0n, 0n];
-  for (const { requiredQty, wastePct, selectedQuoteId } of materials.filter(
+  for (const { requiredQty, wastePct, alreadyHave, selectedQuoteId } of materials.filter(
     (row) => row.projectId === projectId,
   )) {
     const chosen = quotes.find(({ id }) => id === selectedQuoteId);
     if (!chosen) continue;
-    const needed = scaled(requiredQty, 4) * (10_000n + scaled(wastePct, 2));
+    const needed =
+      scaled(requiredQty, 4) * (10_000n + scaled(wastePct, 2)) - scaled(alreadyHave ?? 0, 8);
+    if (needed <= 0n) continue;
     const size = scaled(chosen.packSize, 4) * 10_000n;
     const packs = needed / size + ((needed % size) * 10n ** 9n > size || needed < size ? 1n : 0n);
     planned += packs * scaled(chosen.packPrice, 2);
   }
-  for (const row of batches) if (row.projectId === projectId) actual += scaled(row.amountPaid, 2);
+  for (const row of batches) {
+    if (row.projectId === projectId) {
+      actual += scaled(row.amountPaid, 2) * (row.kind === 'return' ? -1n : 1n);
+    }
+  }
   return [planned, actual];
 }
 
@@ -123,9 +146,10 @@ test('random sequences of every operation keep the data sound, and it survives a
             ),
           })),
         );
+        const line = rows.lines.find(({ batchId }) => batchId === b?.id);
         const before = app.store.getState();
 
-        await OPERATIONS[step.operation](app, step, { p, m, q, b, photo })?.then(
+        await OPERATIONS[step.operation](app, step, { p, m, q, b, line, photo })?.then(
           () => succeeded.add(step.operation),
           (error) => expect(error).toBeInstanceOf(Refusal),
         );
@@ -139,7 +163,15 @@ test('random sequences of every operation keep the data sound, and it survives a
           [...new Set(records.images.map(({ fileName }) => fileName))].sort(),
         );
         for (const { id } of records.projects) {
-          const { planned, actual } = app.plan(id).totals;
+          const { totals, materials } = app.plan(id);
+          const { planned, actual, stillToBuy } = totals;
+          const quantities = materials.flatMap(({ purchased, shortage, extra }) => [
+            purchased,
+            shortage,
+            extra,
+          ]);
+          expect([actual, stillToBuy, ...quantities].filter((value) => value.lt(0))).toEqual([]);
+          expect(materials.filter((row) => row.material.isTicked && !isRowToBuy(row))).toEqual([]);
           expect([planned, actual].map((total) => scaled(total, 2)).join()).toBe(
             expectedTotals(records, id).join(),
           );

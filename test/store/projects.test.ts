@@ -1,6 +1,6 @@
 import { newestFirst } from '@/planning/lists';
 import { ownerOf, startWithBathroom } from '../support/app';
-import { aLine, aMaterial, aProject, aPurchase, aQuote } from '../support/inputs';
+import { aLine, aMaterial, aProject, aPurchase, aQuote, aReturn } from '../support/inputs';
 
 afterEach(() => jest.useRealTimers());
 
@@ -31,6 +31,9 @@ test.each(['complete', 'archive'])(
       () => addPhotos(material, 'abc'),
       () => actions.deletePhoto(ownerOf(material), 'any'),
       () => actions.deleteMaterial(material),
+      () => actions.markMaterials(projectId, [material.id], { isTicked: true }),
+      () => actions.markMaterials(projectId, [material.id], { hasEnough: true }),
+      () => actions.savePurchase(projectId, aReturn()),
       () => actions.saveQuote(material, aQuote(1, 1)),
       () => actions.saveQuote(material, aQuote(1, 1), quoteId),
       () => actions.selectQuote(material, null),
@@ -55,7 +58,7 @@ test('the currency is locked while there is a purchase, and converts nothing', a
 
   await actions.deletePurchase({ projectId, id });
   await toDollars();
-  expect(plan(projectId).project).toMatchObject({ currencyCode: 'USD', status: 'purchasing' });
+  expect(plan(projectId).project).toMatchObject({ currencyCode: 'USD', status: 'planning' });
   expect(plan(projectId).totals.planned.toFixed()).toBe('48');
 });
 

@@ -1,4 +1,4 @@
-import { latestPurchases } from '@/planning/shopping';
+import { latestPurchases } from '@/planning/ledger';
 import { describeGap } from '@/planning/wording/phrases';
 import { startWithBathroom } from '../support/app';
 import { aLine, aMaterial, aProject, aPurchase, aQuote, plain } from '../support/inputs';

@@ -1,7 +1,7 @@
 import { openDatabase } from '@/db/database';
 import { readRecords } from '@/db/services/records';
 import { startRuntime } from '@/store/runtime';
-import household from '../../dev/sample/household.backup.json';
+import household from '../fixtures/format-1.backup.json';
 import { fileOf } from '../fakes/backupPicker';
 import { fakeDevice } from '../fakes/device';
 import { aMaterial, aProject, aQuote } from './inputs';

@@ -1,4 +1,5 @@
 import { compare } from '@/planning/comparison';
+import { movementsByMaterial } from '@/planning/ledger';
 import { planProject } from '@/planning/projectPlan';
 
 export const SEEDED = { seed: 20270107 };
@@ -49,12 +50,15 @@ export const aPurchase = (fields = {}) => ({
   ...fields,
 });
 
+export const aReturn = (fields) => aPurchase({ kind: 'return', ...fields });
+
 export const aLine = (materialId, packsBought, packSize, quoteId = null) => ({
   materialId,
   quoteId,
   packsBought,
   packSize,
   linePrice: null,
+  hasEnough: false,
 });
 
 /** What schema 2 adds to the records of schema 1. */
@@ -105,7 +109,7 @@ export function aJob({
   return {
     plan,
     material,
-    lines,
+    lines: movementsByMaterial(purchases).get('m') ?? [],
     figures: plan.materials[0],
     options: compare(material, quotes).options,
   };

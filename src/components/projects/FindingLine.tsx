@@ -1,5 +1,5 @@
 import type { Finding } from '@/planning/wording/findings';
-import { Caption, type TextColor } from '../ui/Text';
+import { Caption, Span, type TextColor } from '../ui/Text';
 
 const COLORS: Record<Finding['mood'], TextColor> = {
   good: 'accent',
@@ -7,11 +7,22 @@ const COLORS: Record<Finding['mood'], TextColor> = {
   bad: 'danger',
 };
 
-export function FindingLine({ finding }: { finding: Finding | null }) {
+interface FindingLineProps {
+  finding: Finding | null;
+  /** A plain remark that stands before it. */
+  lead?: string;
+}
+
+export function FindingLine({ finding, lead }: FindingLineProps) {
   if (!finding) return null;
   const { text, mood } = finding;
   return (
     <Caption color={COLORS[mood]} weight={mood === 'neutral' ? 'regular' : 'semibold'}>
+      {!!lead && (
+        <Span weight="regular" color="muted">
+          {lead} ·{' '}
+        </Span>
+      )}
       {text}
     </Caption>
   );

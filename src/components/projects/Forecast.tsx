@@ -1,39 +1,56 @@
-import type { Decimal } from '@/planning/decimal';
+import { View } from 'react-native';
 import type { ProjectPlan } from '@/planning/projectPlan';
-import { describeForecast, describeVariance } from '@/planning/wording/findings';
+import {
+  describeForecast,
+  describeStillToBuy,
+  describeVariance,
+} from '@/planning/wording/findings';
 import { formatMoney } from '@/planning/wording/format';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Lead, Spread } from '../ui/Spread';
+import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
+import { Spread } from '../ui/Spread';
 import { Caption, Text } from '../ui/Text';
 import { FindingLine } from './FindingLine';
 
 interface ForecastProps {
   plan: ProjectPlan;
+  onOpenList: () => void;
   onRecordPurchase: () => void;
 }
 
 /** Where an active project's spending is heading. */
-export function Forecast({ plan, onRecordPurchase }: ForecastProps) {
-  const { project, totals, shortages, purchases } = plan;
-  const money = (amount: Decimal) => formatMoney(amount, project.currencyCode);
+export function Forecast({ plan, onOpenList, onRecordPurchase }: ForecastProps) {
+  const { project, totals, purchases } = plan;
+  const { cost, state, leftOut } = describeStillToBuy(plan);
   return (
-    <Card>
-      <Spread className="gap-y-2">
-        <Lead>
-          {shortages.length > 0 ? (
-            <>
-              <Text weight="semibold">{money(totals.stillToBuy)} still to buy</Text>
-              <Caption>Heading for {money(totals.forecast)} in all</Caption>
-              <FindingLine finding={describeForecast(plan)} />
-            </>
-          ) : (
-            <Text weight="semibold">Everything is bought</Text>
-          )}
-          {purchases.length > 0 && <FindingLine finding={describeVariance(plan)} />}
-        </Lead>
-        <Button label="Record purchase" variant="tint" isCompact onPress={onRecordPurchase} />
-      </Spread>
-    </Card>
+    <Spread className="rounded-card bg-card pr-4">
+      <Pressable
+        role="button"
+        accessibilityHint="Opens the list to buy"
+        onPress={onOpenList}
+        className="min-h-11 max-w-full grow basis-text-lg justify-center py-3.5 pl-4 active:opacity-60"
+      >
+        <View className="flex-row items-center gap-0.5">
+          <Text weight="semibold">{state ?? `${cost} still to buy`}</Text>
+          <Icon name="chevron-forward" size={15} color="muted" />
+        </View>
+        {!!cost && (
+          <Caption>Heading for {formatMoney(totals.forecast, project.currencyCode)} in all</Caption>
+        )}
+        {!!leftOut && <Caption>Leaves out {leftOut}</Caption>}
+        <FindingLine finding={describeForecast(plan)} />
+        {totals.hasPlan && purchases.length > 0 && (!cost || totals.variance.gt(0)) && (
+          <FindingLine finding={describeVariance(plan)} />
+        )}
+      </Pressable>
+      <Button
+        label="Record purchase"
+        variant="tint"
+        isCompact
+        onPress={onRecordPurchase}
+        className="my-3 ml-auto"
+      />
+    </Spread>
   );
 }

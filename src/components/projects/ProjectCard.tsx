@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import type { Decimal } from '@/planning/decimal';
-import type { ProjectPlan } from '@/planning/projectPlan';
+import type { ProjectPlan, Totals } from '@/planning/projectPlan';
 import type { Project } from '@/planning/records';
+import { describeForecast, whatIsOverBudget } from '@/planning/wording/findings';
 import { formatCount, formatMoney } from '@/planning/wording/format';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { IconButton } from '../ui/IconButton';
@@ -9,15 +10,17 @@ import { Pressable } from '../ui/Pressable';
 import { Stat } from '../ui/Stat';
 import { Caption, Text } from '../ui/Text';
 import { BudgetMeter } from './BudgetMeter';
+import { FindingLine } from './FindingLine';
 import { STATUS_BADGES } from './statusBadges';
 
-function budgetBadge(remaining: Decimal | null, currency: string): BadgeProps {
+function budgetBadge(totals: Totals, currency: string): BadgeProps {
+  const remaining = totals.budgetRemaining;
   if (!remaining) return { label: 'No budget', tone: 'neutral' };
   if (remaining.eq(0)) return { label: 'On budget', tone: 'accent' };
   const amount = formatMoney(remaining, currency);
   return remaining.gt(0)
     ? { label: `${amount} left`, tone: 'accent' }
-    : { label: `${amount} over`, tone: 'danger', icon: 'alert-circle' };
+    : { label: `${whatIsOverBudget(totals)} ${amount} over`, tone: 'danger', icon: 'alert-circle' };
 }
 
 interface ProjectCardProps {
@@ -51,10 +54,11 @@ export function ProjectCard({ project, plan, onOpen, onMenu }: ProjectCardProps)
           <Stat label="Planned" value={money(plan?.totals.planned)} />
           <Stat label="Paid" value={money(plan?.totals.actual)} />
           <View className="ml-auto max-w-full">
-            {plan && <Badge {...budgetBadge(plan.totals.budgetRemaining, currencyCode)} />}
+            {plan && <Badge {...budgetBadge(plan.totals, currencyCode)} />}
           </View>
         </View>
         {plan && <BudgetMeter plan={plan} on="card" />}
+        {plan && <FindingLine finding={describeForecast(plan)} />}
       </Pressable>
       <IconButton
         label={`More for ${name}`}

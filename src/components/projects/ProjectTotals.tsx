@@ -1,4 +1,5 @@
 import type { ProjectPlan } from '@/planning/projectPlan';
+import { whatIsOverBudget } from '@/planning/wording/findings';
 import { formatMoney } from '@/planning/wording/format';
 import { HeroCard } from '../ui/HeroCard';
 import { Spread } from '../ui/Spread';
@@ -8,7 +9,7 @@ import { BudgetMeter } from './BudgetMeter';
 export function ProjectTotals({ plan }: { plan: ProjectPlan }) {
   const { budget, currencyCode } = plan.project;
   const { planned, actual, budgetRemaining } = plan.totals;
-  const isOver = budgetRemaining?.lt(0);
+  const culprit = whatIsOverBudget(plan.totals);
   return (
     <HeroCard label="Planned total" figure={formatMoney(planned, currencyCode)}>
       <BudgetMeter plan={plan} on="hero" />
@@ -20,8 +21,8 @@ export function ProjectTotals({ plan }: { plan: ProjectPlan }) {
           value={budget === null ? 'Not set' : formatMoney(budget, currencyCode)}
         />
         <Stat
-          look={isOver ? 'alarm' : 'hero'}
-          label={isOver ? 'Over budget' : 'Remaining'}
+          look={culprit ? 'alarm' : 'hero'}
+          label={culprit ? `${culprit} over budget` : 'Remaining'}
           value={budgetRemaining ? formatMoney(budgetRemaining, currencyCode) : '—'}
         />
       </Spread>

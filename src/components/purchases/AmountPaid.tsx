@@ -1,9 +1,10 @@
 import { View } from 'react-native';
-import type { Decimal } from '@/planning/decimal';
-import { purchaseRules, type PurchaseValues, type ReadLine } from '@/planning/input/purchaseForm';
-import { describeLinePrices } from '@/planning/input/purchaseLines';
+import { purchaseRules, type PurchaseValues } from '@/planning/input/purchaseForm';
+import type { Estimate, ReadLine } from '@/planning/input/purchaseLines';
+import type { PurchaseKind } from '@/planning/ledger';
 import { currencySymbol, formatMoney } from '@/planning/wording/format';
 import { moreOrLess } from '@/planning/wording/phrases';
+import { describeLinePrices, PURCHASE_WORDS } from '@/planning/wording/purchases';
 import { usePalette } from '@/theme/usePalette';
 import { NumberMessage, SumResult } from '../numbers/NumberMessage';
 import { useNumberField } from '../numbers/useNumberField';
@@ -16,31 +17,32 @@ import { Caption, Text } from '../ui/Text';
 
 interface AmountPaidProps {
   form: Form<PurchaseValues>;
-  typedLines: readonly ReadLine[];
-  /** The typedLines at quoted prices. It is offered, and never filled in unasked. */
-  estimate: Decimal | null;
+  kind: PurchaseKind;
+  lines: readonly ReadLine[];
+  /** It is offered, and never filled in unasked. */
+  estimate: Estimate;
   currency: string;
   autoFocus: boolean;
 }
 
-export function AmountPaid({ form, typedLines, estimate, currency, autoFocus }: AmountPaidProps) {
+export function AmountPaid({ form, kind, lines, estimate, currency, autoFocus }: AmountPaidProps) {
   const field = useNumberField({
     form,
     name: 'amountPaid',
-    label: 'Amount paid',
+    label: PURCHASE_WORDS[kind].amount,
     rule: purchaseRules(currency).amountPaid,
     next: 'store',
   });
   const palette = usePalette();
   const paid = field.reading.value;
-  const difference = paid === undefined ? undefined : estimate?.neg().plus(paid);
-  const linePrices = describeLinePrices(typedLines, paid, currency);
+  const difference = paid === undefined ? undefined : estimate?.amount.neg().plus(paid);
+  const linePrices = describeLinePrices(lines, paid, kind, currency);
   const symbol = currencySymbol(currency);
   const isLong = symbol.length + field.input.value.length > 10;
   return (
     <View className={`rounded-card bg-card ${edgeOf(field.isFocused, !!field.fault)}`}>
       <View className="gap-1 px-3.5 py-2.5">
-        <Caption weight="semibold">Amount paid</Caption>
+        <Caption weight="semibold">{PURCHASE_WORDS[kind].amount}</Caption>
         <View className="flex-row items-center gap-2">
           <Text size={isLong ? 'heading' : 'display'} weight="bold" color="muted">
             {symbol}
@@ -61,17 +63,21 @@ export function AmountPaid({ form, typedLines, estimate, currency, autoFocus }: 
             {difference?.eq(0) ? (
               <>
                 <Icon name="checkmark-circle" size={17} color="accent" />
-                <Caption>Matches the quoted prices</Caption>
+                <Caption>Matches the {estimate.source} prices</Caption>
               </>
             ) : (
               <>
                 <Button
                   variant="tint"
                   isCompact
-                  label={`Use quoted ${formatMoney(estimate, currency)}`}
-                  onPress={() => field.setNumber(estimate)}
+                  label={`Use ${estimate.source} ${formatMoney(estimate.amount, currency)}`}
+                  onPress={() => field.setNumber(estimate.amount)}
                 />
-                {difference && <Caption>{moreOrLess(difference, currency)} than quoted</Caption>}
+                {difference && (
+                  <Caption>
+                    {moreOrLess(difference, currency)} than {estimate.source}
+                  </Caption>
+                )}
               </>
             )}
           </View>

@@ -1,94 +1,146 @@
 import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { lineRules, type PurchaseValues } from '@/planning/input/purchaseForm';
-import { fieldText } from '@/planning/input/readNumber';
-import type { MaterialEntry, Quote } from '@/planning/records';
-import { withUnit } from '@/planning/wording/format';
+import type { PurchaseValues } from '@/planning/input/purchaseForm';
+import { lineRules } from '@/planning/input/purchaseLines';
+import type { BoughtPack, PurchaseKind } from '@/planning/ledger';
+import type { MaterialEntry } from '@/planning/records';
+import { formatExact, inUnit } from '@/planning/wording/format';
+import { PURCHASE_WORDS } from '@/planning/wording/purchases';
 import { FieldPair, NumberField } from '../numbers/NumberField';
 import { NumberMessage } from '../numbers/NumberMessage';
 import { useNumberField } from '../numbers/useNumberField';
+import { Checkbox } from '../ui/Checkbox';
+import { ScrollHere } from '../ui/form/FormScroller';
 import { AS_TYPED, type Form } from '../ui/form/useField';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Lead, Spread } from '../ui/Spread';
 import { Caption, Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
-import { choosePack } from './choosePack';
 import { PackStepper } from './PackStepper';
 
 interface LineFieldsProps {
   form: Form<PurchaseValues>;
+  kind: PurchaseKind;
   index: number;
   material: MaterialEntry;
-  /** Where the purchase leaves this material. */
+  /** Where the form leaves this material. */
   effect: string;
+  isLeftShort: boolean;
+  /** On a return, the pack that goes back. */
+  bought?: BoughtPack;
+  /** Whether the form opens at this line. */
+  isSought: boolean;
   currency: string;
+  onChoosePack: (index: number) => void;
   onRemove: (index: number) => void;
 }
 
-export const LineFields = memo(function LineFields({
-  form,
-  index,
-  material,
-  effect,
-  currency,
-  onRemove,
-}: LineFieldsProps) {
-  const line = `lines.${index}` as const;
-  const [quoteId, packSize] = useWatch({
+function PackTitle({ form, kind, index, material, bought, onChoosePack }: LineFieldsProps) {
+  const [quoteId, typedSize] = useWatch({
     control: form.control,
-    name: [`${line}.quoteId`, `${line}.packSize`],
+    name: [`lines.${index}.quoteId`, `lines.${index}.packSize`],
   });
+  const size = inUnit(typedSize, material.unit);
+  const name = (
+    <Text size="row" weight="semibold">
+      {material.name}
+    </Text>
+  );
+  if (kind === 'return') {
+    const returned = bought && bought.bought - bought.kept;
+    return (
+      <>
+        {name}
+        <Caption>
+          {size}
+          {bought && ` · ${formatExact(bought.bought)} bought`}
+          {!!returned && `, ${formatExact(returned)} returned`}
+        </Caption>
+      </>
+    );
+  }
+  const quote = material.quotes.find(({ id }) => id === quoteId);
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint="Chooses another pack"
+      onPress={() => onChoosePack(index)}
+      className="min-h-11 justify-center active:opacity-60"
+    >
+      {name}
+      <View className="flex-row items-center gap-1">
+        <Caption weight="semibold" color="accent">
+          {quote ? `${size} · ${quote.label}` : 'No quote'}
+        </Caption>
+        <Icon name="chevron-down" size={14} color="accent" />
+      </View>
+    </Pressable>
+  );
+}
+
+/** Unticked at first, since the goods may be going back to be replaced. */
+function HasEnough({ form, index }: LineFieldsProps) {
+  const name = `lines.${index}.hasEnough` as const;
+  const isChecked = useWatch({ control: form.control, name });
+  return (
+    <Checkbox
+      label="I have enough"
+      isChecked={isChecked}
+      onChange={(value) => form.setValue(name, value, AS_TYPED)}
+      className="gap-3 border-t border-divider py-3"
+    >
+      <View className="flex-1">
+        <Text weight="semibold">I have enough</Text>
+        <Caption>Keeps it off the list to buy</Caption>
+      </View>
+    </Checkbox>
+  );
+}
+
+export const LineFields = memo(function LineFields(props: LineFieldsProps) {
+  const { form, kind, index, material, effect, isLeftShort, bought, isSought, currency, onRemove } =
+    props;
+  const line = `lines.${index}` as const;
+  const isPurchase = kind === 'purchase';
   const rules = lineRules(material.unit, currency);
   const packs = useNumberField({
     form,
     name: `${line}.packsBought`,
-    label: 'Packs bought',
+    label: PURCHASE_WORDS[kind].packs,
     rule: rules.packsBought,
+    onEdit: () => form.setValue(`${line}.isCountSet`, true),
   });
+  const hasOwnSize =
+    useWatch({ control: form.control, name: `${line}.quoteId` }) === null && isPurchase;
   const [hadPrice] = useState(() => form.getValues(`${line}.linePrice`) !== '');
   const [wantsPrice, setWantsPrice] = useState(false);
   const hasPrice = hadPrice || wantsPrice;
-  const quote = material.quotes.find(({ id }) => id === quoteId);
-
-  function handleSwap(chosen: Quote | null) {
-    form.setValue(
-      `${line}.packSize`,
-      chosen ? fieldText(chosen.packSize, rules.packSize, form.decimalMark) : packSize,
-      AS_TYPED,
-    );
-    form.setValue(`${line}.quoteId`, chosen?.id ?? null, AS_TYPED);
-  }
+  const remove = (
+    <TextButton
+      label="Remove line"
+      leadingIcon="trash-outline"
+      color="danger"
+      onPress={() => onRemove(index)}
+      className="ml-auto"
+    />
+  );
 
   return (
     <View testID="purchase-line" className="pt-3">
+      {isSought && <ScrollHere />}
       <Spread>
         <Lead>
-          <Pressable
-            role="button"
-            accessibilityHint="Chooses another pack"
-            onPress={() => choosePack(material, currency, handleSwap)}
-            className="min-h-11 justify-center active:opacity-60"
-          >
-            <Text size="row" weight="semibold">
-              {material.name}
-            </Text>
-            <View className="flex-row items-center gap-1">
-              <Caption weight="semibold" color="accent">
-                {quote ? `${withUnit(packSize, material.unit)} · ${quote.label}` : 'No quote'}
-              </Caption>
-              <Icon name="chevron-down" size={14} color="accent" />
-            </View>
-          </Pressable>
+          <PackTitle {...props} />
         </Lead>
-        <PackStepper field={packs} />
+        <PackStepper field={packs} most={bought?.kept} />
       </Spread>
       <NumberMessage field={packs} />
-      {(!quote || hasPrice) && (
-        <View className="pt-2">
+      {(hasOwnSize || hasPrice) && (
+        <View className="py-1.5">
           <FieldPair>
-            {!quote && (
+            {hasOwnSize && (
               <NumberField
                 form={form}
                 name={`${line}.packSize`}
@@ -104,24 +156,28 @@ export const LineFields = memo(function LineFields({
                 label="Line price"
                 placeholder="All packs"
                 rule={rules.linePrice}
-                isPaired
                 autoFocus={wantsPrice}
+                isPaired
               />
             )}
           </FieldPair>
         </View>
       )}
-      <Caption className="pt-1">{effect}</Caption>
-      <Spread>
-        {!hasPrice && <TextButton label="Add line price" onPress={() => setWantsPrice(true)} />}
-        <TextButton
-          label="Remove line"
-          leadingIcon="trash-outline"
-          color="danger"
-          onPress={() => onRemove(index)}
-          className="ml-auto"
-        />
-      </Spread>
+      {isPurchase && !hasPrice ? (
+        <>
+          <Caption className="-mb-1.5 pt-0.5">{effect}</Caption>
+          <Spread>
+            <TextButton label="Add line price" onPress={() => setWantsPrice(true)} />
+            {remove}
+          </Spread>
+        </>
+      ) : (
+        <Spread>
+          <Caption>{effect}</Caption>
+          {remove}
+        </Spread>
+      )}
+      {!isPurchase && isLeftShort && <HasEnough {...props} />}
     </View>
   );
 });

@@ -1,7 +1,10 @@
 import type { Material, PurchaseEntry } from '@/planning/records';
-import { describeDayAndStore, describePacks } from '@/planning/wording/phrases';
+import { formatDay } from '@/planning/wording/dates';
+import { describePacks } from '@/planning/wording/phrases';
 import { FoldingRows } from '../ui/FoldingRows';
-import { ListRow } from '../ui/ListRow';
+import { Pressable } from '../ui/Pressable';
+import { Lead, Spread } from '../ui/Spread';
+import { Caption, Text } from '../ui/Text';
 
 interface MaterialPurchasesProps {
   material: Material;
@@ -9,7 +12,7 @@ interface MaterialPurchasesProps {
   onOpen: (purchaseId: string) => void;
 }
 
-/** The purchases that hold a material, each with the packs of it that were bought. */
+/** The purchases and returns that hold a material, each with its packs of it. */
 export function MaterialPurchases({ material, purchases, onOpen }: MaterialPurchasesProps) {
   const packsIn = ({ lines }: PurchaseEntry) =>
     lines
@@ -21,13 +24,23 @@ export function MaterialPurchases({ material, purchases, onOpen }: MaterialPurch
       items={purchases}
       folded={4}
       renderRow={(purchase) => (
-        <ListRow
+        <Pressable
           key={purchase.id}
-          icon="receipt-outline"
-          title={packsIn(purchase)}
-          detail={describeDayAndStore(purchase)}
+          role="button"
           onPress={() => onOpen(purchase.id)}
-        />
+          className="min-h-12 justify-center py-2.5 active:opacity-60"
+        >
+          <Spread>
+            <Lead>
+              <Text>{formatDay(purchase.date)}</Text>
+              {!!purchase.store && <Caption>{purchase.store}</Caption>}
+            </Lead>
+            <Text weight="semibold" className="ml-auto text-right">
+              {purchase.kind === 'return' && 'Returned '}
+              {packsIn(purchase)}
+            </Text>
+          </Spread>
+        </Pressable>
       )}
     />
   );

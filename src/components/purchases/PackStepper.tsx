@@ -6,14 +6,17 @@ import { TABULAR, Text } from '../ui/Text';
 
 interface PackStepperProps {
   field: NumberFieldState;
+  /** Where the plus stops. */
+  most?: number;
 }
 
 /** A pack count that can be stepped or typed. */
 export function PackStepper({
   field: { reading, input, isFocused, fault, setNumber },
+  most = PACKS.max,
 }: PackStepperProps) {
   const value = reading.value ?? 0;
-  const step = (by: number) => setNumber(Math.min(PACKS.max, value + by));
+  const step = (by: number) => setNumber(value + by);
   const idleEdge = isFocused ? 'border-accent' : 'border-divider';
   return (
     <View className="max-w-full flex-row items-center gap-0.5">
@@ -53,6 +56,7 @@ export function PackStepper({
         color="accent"
         className="bg-accent-tint"
         isRepeatable
+        disabled={value >= most}
         onPress={() => step(1)}
       />
     </View>

@@ -1,46 +1,85 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
+import type { PurchaseValues } from '@/planning/input/purchaseForm';
 import {
+  estimateOf,
+  figuresWithLines,
   lineValues,
   readLines,
   type NewLine,
-  type PurchaseValues,
-} from '@/planning/input/purchaseForm';
-import { figuresWithLines, quotedEstimate } from '@/planning/input/purchaseLines';
+} from '@/planning/input/purchaseLines';
+import { packKey, returnablePacks, type PurchaseKind } from '@/planning/ledger';
+import { storesOf } from '@/planning/listToBuy';
 import type { ProjectPlan } from '@/planning/projectPlan';
 import type { PurchaseEntry } from '@/planning/records';
-import { storesOf } from '@/planning/shopping';
+import { describeEffect } from '@/planning/wording/purchases';
 import { useFormScroll } from '../ui/form/FormScroller';
 import type { Form } from '../ui/form/useField';
-import { Section } from '../ui/Section';
 import { AmountPaid } from './AmountPaid';
+import { BoughtChips } from './BoughtChips';
 import { DateAndStore } from './DateAndStore';
+import { LineFields } from './LineFields';
+import { swapPack } from './packMenu';
 import { PurchaseLines } from './PurchaseLines';
 import { StillToBuyChips } from './StillToBuyChips';
 
 interface PurchaseFieldsProps {
   form: Form<PurchaseValues>;
+  kind: PurchaseKind;
+  /** The project without this purchase. */
   plan: ProjectPlan;
-  /** The purchase being edited. */
-  purchase?: PurchaseEntry;
+  saved?: PurchaseEntry;
+  /** The purchase that a new return starts from. */
+  from?: PurchaseEntry;
+  /** The material whose line to scroll to. */
+  atMaterial?: string;
 }
 
-export function PurchaseFields({ form, plan, purchase }: PurchaseFieldsProps) {
+export function PurchaseFields({ form, kind, plan, saved, from, atMaterial }: PurchaseFieldsProps) {
   const currency = plan.project.currencyCode;
+  const scroll = useFormScroll();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
-  const typedLines = readLines(
+  const lines = readLines(
     useWatch({ control: form.control, name: 'lines' }),
     plan,
     form.decimalMark,
   );
-  const stores = storesOf(plan);
-  const figuresById = figuresWithLines(typedLines, plan.materials, purchase?.lines ?? []);
-  const scroll = useFormScroll();
+  const figuresById = figuresWithLines(plan, kind, lines);
+  const returnable = kind === 'return' ? returnablePacks(plan.purchases, from?.id) : [];
 
-  function handleAdd(lines: NewLine[]) {
-    if (lines.length === 1) scroll?.holdStill();
+  function handleAdd(added: NewLine[]) {
     append(
-      lines.map((line) => lineValues(line, form.decimalMark)),
+      added.map((line) => lineValues(line, form.decimalMark)),
       { shouldFocus: false },
+    );
+  }
+
+  function handleAddOne(line: NewLine) {
+    scroll?.holdStill();
+    handleAdd([line]);
+  }
+
+  const handleChoosePack = (index: number) => swapPack(form, index, plan, saved);
+
+  function renderLine(index: number) {
+    const line = lines[index];
+    const after = figuresById.get(fields[index]?.materialId ?? '');
+    return (
+      after && (
+        <LineFields
+          key={fields[index]?.id}
+          form={form}
+          kind={kind}
+          index={index}
+          material={after.material}
+          effect={describeEffect(after, kind)}
+          isLeftShort={after.gap.gt(0)}
+          bought={line && returnable.find((pack) => packKey(pack) === packKey(line))}
+          isSought={after.material.id === atMaterial}
+          currency={currency}
+          onChoosePack={handleChoosePack}
+          onRemove={remove}
+        />
+      )
     );
   }
 
@@ -48,27 +87,35 @@ export function PurchaseFields({ form, plan, purchase }: PurchaseFieldsProps) {
     <>
       <AmountPaid
         form={form}
-        typedLines={typedLines}
-        estimate={quotedEstimate(typedLines, figuresById)}
+        kind={kind}
+        lines={lines}
+        estimate={saved ? null : estimateOf(lines, plan, returnable)}
         currency={currency}
-        autoFocus={!purchase}
+        autoFocus={!saved}
       />
-      <DateAndStore form={form} stores={stores} />
-      <Section title="What you bought">
-        <PurchaseLines
-          form={form}
-          lines={fields}
-          figuresById={figuresById}
-          currency={currency}
-          onRemove={remove}
+      <DateAndStore form={form} stores={storesOf(plan)} />
+      <PurchaseLines
+        form={form}
+        kind={kind}
+        count={fields.length}
+        sought={fields.findIndex(({ materialId }) => materialId === atMaterial)}
+        renderLine={renderLine}
+      />
+      {kind === 'return' ? (
+        <BoughtChips
+          plan={plan}
+          returnable={returnable}
+          from={from}
+          lines={lines}
+          onAdd={handleAddOne}
         />
-      </Section>
-      {figuresById.size > 0 && (
+      ) : (
         <StillToBuyChips
-          materials={[...figuresById.values()]}
-          currency={currency}
-          shortages={plan.shortages}
-          onAdd={handleAdd}
+          form={form}
+          plan={plan}
+          figuresById={figuresById}
+          onAdd={handleAddOne}
+          onAddAll={handleAdd}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import type { PurchaseEntry } from '@/planning/records';
 import { formatCount, formatMoney } from '@/planning/wording/format';
+import { PURCHASE_WORDS } from '@/planning/wording/purchases';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Caption, Text } from '../ui/Text';
@@ -15,15 +16,18 @@ interface PurchaseRowProps {
 
 export function PurchaseRow({ purchase, detail, currency, onOpen }: PurchaseRowProps) {
   const receipts = purchase.photos.length;
+  const isReturn = purchase.kind === 'return';
   return (
     <ListRow
-      icon="receipt-outline"
-      title={purchase.store || 'Purchase'}
+      icon={isReturn ? 'arrow-undo-outline' : 'receipt-outline'}
+      tone={isReturn ? 'info' : 'accent'}
+      title={purchase.store || PURCHASE_WORDS[purchase.kind].noun}
       detail={detail}
       onPress={() => onOpen(purchase.id)}
     >
       <View className="max-w-full items-end">
-        <Text size="heading" weight="bold">
+        <Text size="heading" weight="bold" color={isReturn ? 'accent' : 'ink'}>
+          {isReturn && purchase.amountPaid > 0 && '−'}
           {formatMoney(purchase.amountPaid, currency)}
         </Text>
         {receipts > 0 && (

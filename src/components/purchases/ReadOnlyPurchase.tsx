@@ -1,7 +1,8 @@
 import { findFigures, type ProjectPlan } from '@/planning/projectPlan';
 import type { Line, PurchaseEntry } from '@/planning/records';
 import { formatMoney } from '@/planning/wording/format';
-import { describeDayAndStore, describePacks } from '@/planning/wording/phrases';
+import { describePacks } from '@/planning/wording/phrases';
+import { describeDayAndStore, PURCHASE_WORDS } from '@/planning/wording/purchases';
 import { Card, RowsCard } from '../ui/Card';
 import { Figure } from '../ui/Figure';
 import { Section } from '../ui/Section';
@@ -40,13 +41,13 @@ export function ReadOnlyPurchase({ purchase, plan }: ReadOnlyPurchaseProps) {
   return (
     <>
       <Card accessible>
-        <Caption>Amount paid</Caption>
+        <Caption>{PURCHASE_WORDS[purchase.kind].amount}</Caption>
         <Figure>{formatMoney(purchase.amountPaid, plan.project.currencyCode)}</Figure>
         <Caption>{describeDayAndStore(purchase)}</Caption>
         {!!purchase.note && <Text className="pt-2">{purchase.note}</Text>}
       </Card>
       {purchase.lines.length > 0 && (
-        <Section title="What you bought">
+        <Section title={PURCHASE_WORDS[purchase.kind].lines}>
           <RowsCard>
             {purchase.lines.map((line) => (
               <LineRecord key={line.id} line={line} plan={plan} />

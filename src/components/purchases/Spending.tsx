@@ -1,7 +1,12 @@
 import { View } from 'react-native';
 import { max, share, type Decimal } from '@/planning/decimal';
+import { isActive } from '@/planning/lifecycle';
 import type { ProjectPlan } from '@/planning/projectPlan';
-import { describeForecast, describeVariance } from '@/planning/wording/findings';
+import {
+  describeForecast,
+  describeStillToBuy,
+  describeVariance,
+} from '@/planning/wording/findings';
 import { formatMoney } from '@/planning/wording/format';
 import { FindingLine } from '../projects/FindingLine';
 import { Card } from '../ui/Card';
@@ -12,10 +17,13 @@ import { Caption } from '../ui/Text';
 
 /** What was paid, against the plan and the forecast. */
 export function Spending({ plan }: { plan: ProjectPlan }) {
-  const { planned, actual, stillToBuy, forecast } = plan.totals;
+  const { planned, actual, refunded, stillToBuy, forecast, hasPlan } = plan.totals;
+  const { cost, leftOut } = describeStillToBuy(plan);
+  const hasForecast = isActive(plan.project) && cost !== undefined;
+  const reach = hasForecast ? forecast : actual;
   const money = (amount: Decimal) => formatMoney(amount, plan.project.currencyCode);
   const fill = (amount: Decimal, className: string) => ({
-    share: share(amount, max(planned, forecast)),
+    share: share(amount, max(planned, reach)),
     className,
   });
   return (
@@ -23,23 +31,31 @@ export function Spending({ plan }: { plan: ProjectPlan }) {
       <View accessible>
         <Caption>Actual paid · {plan.project.name}</Caption>
         <Figure>{money(actual)}</Figure>
-        <FindingLine finding={describeVariance(plan)} />
+        <FindingLine
+          lead={refunded.gt(0) ? `After ${money(refunded)} refunded` : undefined}
+          finding={describeVariance(plan)}
+        />
       </View>
-      <Spread accessible className="pt-1">
-        <Caption>Planned</Caption>
-        <Caption weight="semibold" color="ink">
-          {money(planned)}
-        </Caption>
-      </Spread>
-      <Meter fills={[fill(planned, 'bg-pack')]} />
-      <Spread accessible className="pt-1">
-        <Caption>Paid + {money(stillToBuy)} still to buy</Caption>
-        <Caption weight="semibold" color="ink">
-          {money(forecast)}
-        </Caption>
-      </Spread>
-      <Meter fills={[fill(forecast, 'bg-accent-soft'), fill(actual, 'bg-accent')]} />
-      <FindingLine finding={describeForecast(plan)} />
+      {hasPlan && (
+        <>
+          <Spread accessible className="pt-1">
+            <Caption>Planned</Caption>
+            <Caption weight="semibold" color="ink">
+              {money(planned)}
+            </Caption>
+          </Spread>
+          <Meter fills={[fill(planned, 'bg-pack')]} />
+          <Spread accessible className="pt-1">
+            <Caption>{hasForecast ? `Paid + ${money(stillToBuy)} still to buy` : 'Paid'}</Caption>
+            <Caption weight="semibold" color="ink">
+              {money(reach)}
+            </Caption>
+          </Spread>
+          <Meter fills={[fill(reach, 'bg-accent-soft'), fill(actual, 'bg-accent')]} />
+          {hasForecast && !!leftOut && <Caption>Leaves out {leftOut}</Caption>}
+          <FindingLine finding={describeForecast(plan)} />
+        </>
+      )}
     </Card>
   );
 }

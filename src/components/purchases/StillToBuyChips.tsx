@@ -1,46 +1,70 @@
-import { View } from 'react-native';
-import type { NewLine } from '@/planning/input/purchaseForm';
-import { lineFor } from '@/planning/input/purchaseLines';
+import { useWatch } from 'react-hook-form';
+import type { PurchaseValues } from '@/planning/input/purchaseForm';
+import { lineFor, lineWithPack, type NewLine } from '@/planning/input/purchaseLines';
+import { listToBuy, storeKey } from '@/planning/listToBuy';
 import type { MaterialFigures } from '@/planning/materialFigures';
+import type { ProjectPlan } from '@/planning/projectPlan';
 import { formatExact } from '@/planning/wording/format';
 import { describeGap } from '@/planning/wording/phrases';
-import { Chip } from '../ui/Chip';
-import { Section } from '../ui/Section';
+import type { Form } from '../ui/form/useField';
 import { showMenu } from '../ui/sheet/menu';
 import { TextButton } from '../ui/TextButton';
-import { choosePack } from './choosePack';
-
-/** Further materials are reached through Add line. */
-const MOST_CHIPS = 20;
+import { LineChips, type LineOffer } from './LineChips';
+import { choosePack } from './packMenu';
 
 interface StillToBuyChipsProps {
-  /** What was short when the form opened. */
-  shortages: readonly MaterialFigures[];
-  /** Every material of the project, with the typed lines counted in. */
-  materials: readonly MaterialFigures[];
-  currency: string;
-  onAdd: (lines: NewLine[]) => void;
+  form: Form<PurchaseValues>;
+  plan: ProjectPlan;
+  /** Every material, with the typed lines counted in. */
+  figuresById: ReadonlyMap<string, MaterialFigures>;
+  onAdd: (line: NewLine) => void;
+  onAddAll: (lines: NewLine[]) => void;
 }
 
-/** The ways to add lines to a purchase. */
-export function StillToBuyChips({ shortages, materials, currency, onAdd }: StillToBuyChipsProps) {
-  const missing = materials.filter(({ isCovered }) => !isCovered);
+/** Adds the rows of the purchase's store while it has any, and else all that remain. */
+function AddAll({ form, figuresById, onAddAll }: StillToBuyChipsProps) {
+  const typedStore = useWatch({ control: form.control, name: 'store' });
+  const { stores } = listToBuy([...figuresById.values()]);
+  const store = stores.find(({ name }) => storeKey(name) === storeKey(typedStore));
+  const rows = store?.rows ?? stores.flatMap((other) => other.rows);
+  if (rows.length === 0) return null;
+  return (
+    <TextButton
+      label={store ? `Add all from ${store.name}` : 'Add everything remaining'}
+      onPress={() => onAddAll(rows.map((row) => lineFor(row, row.choice.quote)))}
+    />
+  );
+}
+
+export function StillToBuyChips(props: StillToBuyChipsProps) {
+  const { plan, figuresById, onAdd } = props;
+  if (figuresById.size === 0) return null;
 
   function handleAdd(figures: MaterialFigures) {
     const { material, choice } = figures;
-    if (choice || material.quotes.length === 0) onAdd([lineFor(figures, choice?.quote ?? null)]);
-    else choosePack(material, currency, (quote) => onAdd([lineFor(figures, quote)]));
+    if (choice || material.quotes.length === 0) onAdd(lineFor(figures, choice?.quote));
+    else
+      choosePack({ material, currency: plan.project.currencyCode }, (pack) =>
+        onAdd(lineWithPack(figures, pack)),
+      );
   }
 
-  const handleAddEverything = () =>
-    onAdd(
-      missing.flatMap((figures) => (figures.choice ? lineFor(figures, figures.choice.quote) : [])),
-    );
+  const offers = plan.shortages.map((before): LineOffer => {
+    const { id, name } = before.material;
+    const now = figuresById.get(id) ?? before;
+    const packs = (now.isCovered ? before : now).choice?.remaining.packs;
+    return {
+      key: id,
+      label: packs ? `${name} × ${formatExact(packs)}` : name,
+      isUsed: now.isCovered,
+      onPress: () => handleAdd(now),
+    };
+  });
 
   const handleAddLine = () =>
     showMenu(
       'Which material?',
-      materials.map((figures) => ({
+      [...figuresById.values()].map((figures) => ({
         label: figures.material.name,
         detail: describeGap(figures),
         icon: figures.isCovered ? 'checkmark-circle-outline' : 'add-circle-outline',
@@ -49,36 +73,11 @@ export function StillToBuyChips({ shortages, materials, currency, onAdd }: Still
     );
 
   return (
-    <Section
-      title={missing.length > 0 ? 'Still to buy' : 'Nothing else is missing'}
-      aside={
-        missing.some(({ choice }) => choice) && (
-          <TextButton
-            label="Add everything remaining"
-            onPress={handleAddEverything}
-            className="-my-2"
-          />
-        )
-      }
-    >
-      <View className="flex-row flex-wrap gap-2">
-        {shortages.slice(0, MOST_CHIPS).map((figures) => {
-          const label =
-            figures.material.name +
-            (figures.choice ? ` × ${formatExact(figures.choice.remaining.packs)}` : '');
-          return (
-            <Chip
-              key={figures.material.id}
-              icon="add"
-              label={label}
-              isUsed={!missing.some(({ material }) => material.id === figures.material.id)}
-              spokenLabel={`Add ${label}`}
-              onPress={() => handleAdd(figures)}
-            />
-          );
-        })}
-        <Chip icon="add" label="Add line" onPress={handleAddLine} />
-      </View>
-    </Section>
+    <LineChips
+      title={offers.length > 0 ? 'Still to buy' : 'Nothing else is missing'}
+      aside={<AddAll {...props} />}
+      offers={offers}
+      onAddLine={handleAddLine}
+    />
   );
 }

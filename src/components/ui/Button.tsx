@@ -12,6 +12,8 @@ const VARIANTS = {
 
 interface ButtonProps {
   label: string;
+  /** Follows the label, and is no part of the button's name. */
+  detail?: string;
   onPress: () => void;
   icon?: IconName;
   variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
@@ -23,6 +25,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  detail,
   onPress,
   icon,
   variant = 'solid',
@@ -35,6 +38,7 @@ export function Button({
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityHint={detail}
       disabled={disabled}
       onPress={onPress}
       className={`max-w-full flex-row items-center justify-center gap-2 active:opacity-70 ${isCompact ? 'min-h-11' : 'min-h-12.5'} ${box} ${className}`}
@@ -46,7 +50,7 @@ export function Button({
         color={color}
         className="text-center"
       >
-        {label}
+        {detail ? `${label} · ${detail}` : label}
       </Text>
     </Pressable>
   );

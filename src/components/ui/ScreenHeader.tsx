@@ -13,7 +13,7 @@ interface ScreenHeaderProps extends PropsWithChildren {
   title: string;
   /** The user's own name for what the screen shows. It replaces the title where it fits. */
   name?: string;
-  badge?: ReactNode;
+  aside?: ReactNode;
   exit?: keyof typeof EXITS;
   onExit: () => void;
 }
@@ -21,7 +21,7 @@ interface ScreenHeaderProps extends PropsWithChildren {
 export function ScreenHeader({
   title,
   name,
-  badge,
+  aside,
   exit = 'Back',
   onExit,
   children,
@@ -33,7 +33,7 @@ export function ScreenHeader({
         <Text role="heading" size="heading" weight="semibold">
           {name && fitsHeader(name) ? name : title}
         </Text>
-        {badge}
+        {aside}
       </Spread>
       {children}
     </View>

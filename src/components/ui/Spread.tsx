@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 export function Spread({ className = '', ...props }: ViewProps) {
   return (
     <View
-      className={`flex-row flex-wrap items-center justify-between gap-x-3 ${className}`}
+      className={`flex-row flex-wrap content-center items-center justify-between gap-x-3 ${className}`}
       {...props}
     />
   );

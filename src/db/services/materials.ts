@@ -1,4 +1,5 @@
-import { and, eq, max, sql } from 'drizzle-orm';
+import { and, eq, inArray, max, sql } from 'drizzle-orm';
+import type { MaterialMark } from '@/planning/marks';
 import type { MaterialInput } from '@/planning/records';
 import { Refusal } from '@/planning/Refusal';
 import { checked, materialFields } from '@/planning/schemas';
@@ -31,6 +32,20 @@ export async function saveMaterial(
       .returning({ id: materials.id }),
     'material',
   );
+}
+
+export async function markMaterials(
+  tx: Transaction,
+  projectId: string,
+  ids: readonly string[],
+  marks: Partial<Record<MaterialMark, boolean>>,
+): Promise<void> {
+  if (ids.length === 0) return;
+  await beginChange(tx, projectId);
+  await tx.db
+    .update(materials)
+    .set(marks)
+    .where(and(materialsOf(projectId), inArray(materials.id, ids)));
 }
 
 export async function deleteMaterial(

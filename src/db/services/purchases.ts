@@ -75,4 +75,7 @@ export async function deletePurchase(
 ): Promise<void> {
   await beginChange(tx, projectId);
   await tx.db.delete(purchases).where(purchasesIn(projectId, id));
+  if (!(await hasPurchases(tx, projectId))) {
+    await tx.db.update(projects).set({ status: 'planning' }).where(eq(projects.id, projectId));
+  }
 }

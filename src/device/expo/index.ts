@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { BackHandler } from 'react-native';
+import { BackHandler, Share } from 'react-native';
 import type { Device } from '../device';
 import { expoBackupPicker } from './backupPicker';
 import { expoCrypto } from './crypto';
@@ -18,6 +18,7 @@ export const expoDevice: Device = {
   pages: expoPages,
   regionCurrency,
   decimalMark: regionDecimalMark,
+  shareText: (message) => Share.share({ message }),
   // A phone that cannot vibrate has still made the selection.
   playHaptic: () => void selectionAsync().catch(() => undefined),
   onBackKey(handler) {

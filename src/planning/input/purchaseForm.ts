@@ -1,82 +1,112 @@
 import { today } from '../days';
 import { resumedValues } from '../drafts';
+import { packKey, returnablePacks, type BoughtPack } from '../ledger';
+import { storeKey } from '../listToBuy';
 import { findFigures, type ProjectPlan } from '../projectPlan';
-import type { LineInput, PurchaseEntry, PurchaseInput } from '../records';
+import type { Purchase, PurchaseEntry, PurchaseInput } from '../records';
 import { purchaseInput } from '../schemas';
-import { moneyIn, optional, PACKS_FIELD, type DecimalMark } from './fieldRules';
+import { moneyIn } from './fieldRules';
 import { fieldTexts, readNumbers, type AsTyped, type FormReader } from './form';
-import { packSizeIn } from './quoteForm';
+import {
+  lineFor,
+  lineValues,
+  readLines,
+  returnLineFor,
+  type LineValues,
+  type NewLine,
+} from './purchaseLines';
 
-export type LineValues = AsTyped<LineInput>;
 export type PurchaseValues = AsTyped<Omit<PurchaseInput, 'lines'>> & { lines: LineValues[] };
 
-const BLANK_LINE: LineValues = {
+/** What a new purchase or return opens with. */
+export interface PurchaseStart extends Pick<Purchase, 'kind' | 'store'> {
+  lines: NewLine[];
+}
+
+const BLANK_LINE: NewLine = {
   materialId: '',
   quoteId: '',
-  packsBought: '',
-  packSize: '',
-  linePrice: '',
+  packsBought: 1,
+  packSize: null,
+  linePrice: null,
 };
 
 export const purchaseRules = (currency: string) => ({ amountPaid: moneyIn(currency) });
 
-export const lineRules = (unit: string, currency: string) => ({
-  packsBought: PACKS_FIELD,
-  packSize: packSizeIn(unit),
-  linePrice: optional(moneyIn(currency)),
-});
-
-export type ReadLine = ReturnType<typeof readLines>[number];
-
-/** The lines with their numbers read, each pack size in its own material's unit. */
-export function readLines(
-  lines: readonly LineValues[],
-  { project, materials }: ProjectPlan,
-  mark: DecimalMark,
-) {
-  const units = new Map(materials.map(({ material }) => [material.id, material.unit]));
-  return lines.map((line) => ({
-    ...line,
-    ...readNumbers(line, lineRules(units.get(line.materialId) ?? '', project.currencyCode), mark),
-  }));
+/** What is still short in the packs of these quotes, with their store if they share one. */
+export function startPurchase(
+  { materials }: ProjectPlan,
+  quoteIds: readonly string[] = [],
+): PurchaseStart {
+  const wanted = new Set(quoteIds);
+  const picks = materials.flatMap((figures) =>
+    figures.material.quotes.filter(({ id }) => wanted.has(id)).map((quote) => ({ figures, quote })),
+  );
+  const store = picks[0]?.quote.label ?? '';
+  return {
+    kind: 'purchase',
+    store: picks.every(({ quote }) => storeKey(quote.label) === storeKey(store)) ? store : '',
+    lines: picks.map(({ figures, quote }) => lineFor(figures, quote)),
+  };
 }
 
-export const purchaseForm = (
+/** The packs that a return offers first: those of the purchase that it started from, if any. */
+export function packsToOffer(
+  returnable: readonly BoughtPack[],
+  from: PurchaseEntry | undefined,
+): BoughtPack[] {
+  const keys = new Set(from?.lines.map(packKey));
+  return returnable.filter((pack) => !from || keys.has(packKey(pack)));
+}
+
+/** A return to this purchase's store. Where it holds one kind of pack, that is what goes back. */
+export function startReturn(
+  { purchases }: ProjectPlan,
+  from: PurchaseEntry | undefined,
+): PurchaseStart {
+  const packs = from ? packsToOffer(returnablePacks(purchases), from) : [];
+  return {
+    kind: 'return',
+    store: from?.store ?? '',
+    lines: packs.length === 1 ? packs.map(returnLineFor) : [],
+  };
+}
+
+export function purchaseForm(
   plan: ProjectPlan,
-  saved: PurchaseEntry | undefined,
-  lines: readonly NewLine[] = saved?.lines ?? [],
-): FormReader<PurchaseValues, PurchaseInput> => ({
-  start: (mark) => ({
-    kind: 'purchase',
-    date: saved?.date ?? today(),
-    store: saved?.store ?? '',
-    note: saved?.note ?? '',
-    ...fieldTexts(saved, purchaseRules(plan.project.currencyCode), mark),
-    lines: lines.map((line) => lineValues(line, mark)),
-  }),
-  schema: purchaseInput,
-  read: (values, mark) => ({
-    ...values,
-    ...readNumbers(values, purchaseRules(plan.project.currencyCode), mark),
-    lines: readLines(values.lines, plan, mark),
-  }),
-  refit: (values) => ({
-    ...values,
-    lines: values.lines.flatMap((typed) => {
-      const line = resumedValues(BLANK_LINE, typed);
-      const quotes = findFigures(plan, line.materialId)?.material.quotes;
-      return quotes
-        ? { ...line, quoteId: quotes.find(({ id }) => id === line.quoteId)?.id ?? null }
-        : [];
+  opening: PurchaseEntry | PurchaseStart,
+): FormReader<PurchaseValues, PurchaseInput> {
+  const saved = 'id' in opening ? opening : undefined;
+  const rules = purchaseRules(plan.project.currencyCode);
+  return {
+    start: (mark) => ({
+      kind: opening.kind,
+      date: saved?.date ?? today(),
+      store: opening.store,
+      note: saved?.note ?? '',
+      ...fieldTexts(saved, rules, mark),
+      lines: opening.lines.map((line) => ({
+        ...lineValues(line, mark),
+        isCountSet: !!saved,
+        hasEnough:
+          saved?.kind === 'return' && !!findFigures(plan, line.materialId)?.material.hasEnough,
+      })),
     }),
-  }),
-});
-
-/** A line whose pack size may be still to type. */
-export type NewLine = Omit<LineInput, 'packSize'> & { packSize: number | null };
-
-export const lineValues = (line: NewLine, mark: DecimalMark): LineValues => ({
-  materialId: line.materialId,
-  quoteId: line.quoteId,
-  ...fieldTexts(line, lineRules('', ''), mark),
-});
+    schema: purchaseInput,
+    read: (values, mark) => ({
+      ...values,
+      ...readNumbers(values, rules, mark),
+      lines: readLines(values.lines, plan, mark),
+    }),
+    refit: (values) => ({
+      ...values,
+      lines: values.lines.flatMap((typed) => {
+        const line = resumedValues(lineValues(BLANK_LINE, '.'), typed);
+        const quotes = findFigures(plan, line.materialId)?.material.quotes;
+        return quotes
+          ? { ...line, quoteId: quotes.find(({ id }) => id === line.quoteId)?.id ?? null }
+          : [];
+      }),
+    }),
+  };
+}

@@ -1,99 +1,139 @@
-import { decimal, sum, type Decimal } from '../decimal';
-import { quantityOf } from '../ledger';
-import { groupBy } from '../lists';
+import { decimal, divide, sum } from '../decimal';
+import {
+  movementsByMaterial,
+  packKey,
+  quantityOf,
+  type BoughtPack,
+  type PurchaseKind,
+} from '../ledger';
 import { figuresOf, type MaterialFigures } from '../materialFigures';
 import { PACKS } from '../numberRules';
 import { packsFor } from '../packs';
 import type { ProjectPlan } from '../projectPlan';
-import type { Line, Quote } from '../records';
-import { formatMoney } from '../wording/format';
-import { moreOrLess } from '../wording/phrases';
-import type { NewLine, ReadLine } from './purchaseForm';
+import type { Line, LineInput, Quote } from '../records';
+import { moneyIn, optional, PACKS_FIELD, type DecimalMark } from './fieldRules';
+import { fieldTexts, readNumbers, type AsTyped } from './form';
+import { packSizeIn } from './quoteForm';
 
-export type FiguresById = ReadonlyMap<string, MaterialFigures>;
+/** `isCountSet` tells that the user has set the count, so another pack leaves it alone. */
+export type LineValues = AsTyped<LineInput> & { isCountSet: boolean };
 
-const packsOf = (line: ReadLine) => ({
-  packsBought: line.packsBought ?? 0,
-  packSize: line.packSize ?? 0,
+/** A line whose pack size may be still to type. */
+export type NewLine = Pick<Line, 'materialId' | 'quoteId' | 'packsBought' | 'linePrice'> & {
+  packSize: number | null;
+};
+
+export type ReadLine = ReturnType<typeof readLines>[number];
+
+export const lineRules = (unit: string, currency: string) => ({
+  packsBought: PACKS_FIELD,
+  packSize: packSizeIn(unit),
+  linePrice: optional(moneyIn(currency)),
 });
 
-/**
- * Each material as it would stand if the typed lines were saved.
- *
- * @param replaced The saved lines of the purchase that is being edited.
- */
+export const lineValues = (line: NewLine, mark: DecimalMark): LineValues => ({
+  materialId: line.materialId,
+  quoteId: line.quoteId,
+  ...fieldTexts(line, lineRules('', ''), mark),
+  hasEnough: false,
+  isCountSet: false,
+});
+
+/** The lines with their numbers read, each pack size in its own material's unit. */
+export function readLines(
+  lines: readonly LineValues[],
+  { project, materials }: ProjectPlan,
+  mark: DecimalMark,
+) {
+  const units = new Map(materials.map(({ material }) => [material.id, material.unit]));
+  return lines.map((line) => {
+    const { packsBought, packSize, linePrice, ...rest } = line;
+    return {
+      ...rest,
+      ...readNumbers(line, lineRules(units.get(line.materialId) ?? '', project.currencyCode), mark),
+    };
+  });
+}
+
+/** Each material by its id, as it would stand if these lines were saved. */
 export function figuresWithLines(
-  typedLines: readonly ReadLine[],
-  materials: readonly MaterialFigures[],
-  replaced: readonly Line[],
-): FiguresById {
-  const added = groupBy(typedLines, (line) => line.materialId);
-  const removed = groupBy(replaced, (line) => line.materialId);
+  { materials }: ProjectPlan,
+  kind: PurchaseKind,
+  typed: readonly ReadLine[],
+): ReadonlyMap<string, MaterialFigures> {
+  const lines = typed.map(({ materialId, packsBought, packSize }) => ({
+    materialId,
+    packsBought: packsBought ?? 0,
+    packSize: packSize ?? 0,
+  }));
+  const movements = movementsByMaterial([{ kind, lines }]);
   return new Map(
     materials.map((figures) => {
-      const { id } = figures.material;
-      if (!added.has(id) && !removed.has(id)) return [id, figures];
-      const purchased = figures.purchased
-        .minus(quantityOf(removed.get(id) ?? []))
-        .plus(quantityOf(added.get(id)?.map(packsOf) ?? []));
-      return [id, figuresOf(figures.material, purchased)];
+      const { material, purchased } = figures;
+      const own = movements.get(material.id);
+      return [material.id, own ? figuresOf(material, purchased.plus(quantityOf(own))) : figures];
     }),
   );
 }
 
-/** A line for what is still short, in this quote's packs. Without a quote, the size is to be typed. */
-export function lineFor({ material, shortage }: MaterialFigures, quote: Quote | null): NewLine {
-  const packs = quote ? packsFor(shortage, quote.packSize) : 1;
+/** A line for what is still short, in packs of this size. */
+export const lineWithPack = (
+  { material, shortage }: MaterialFigures,
+  { quoteId, packSize }: Pick<NewLine, 'quoteId' | 'packSize'>,
+): NewLine => ({
+  materialId: material.id,
+  quoteId,
+  packsBought: packSize ? Math.min(PACKS.max, Math.max(1, packsFor(shortage, packSize))) : 1,
+  packSize,
+  linePrice: null,
+});
+
+/** The same in a quote's packs. Without a quote, the size is to be typed. */
+export const lineFor = (figures: MaterialFigures, quote: Quote | undefined): NewLine =>
+  lineWithPack(figures, { quoteId: quote?.id ?? null, packSize: quote?.packSize ?? null });
+
+/** A return of one such pack. */
+export const returnLineFor = ({ materialId, quoteId, packSize }: BoughtPack): NewLine => ({
+  materialId,
+  quoteId,
+  packSize,
+  packsBought: 1,
+  linePrice: null,
+});
+
+/**
+ * What the lines come to: at the price that their pack was bought for, where it is among `bought`
+ * and has one, or else at its quote's. Null unless every line has a price.
+ */
+export function estimateOf(
+  lines: readonly ReadLine[],
+  plan: ProjectPlan,
+  bought: readonly BoughtPack[],
+) {
+  const quotes = new Map(
+    plan.materials.flatMap(({ material }) => material.quotes.map((quote) => [quote.id, quote])),
+  );
+  const priced = new Map(bought.map((pack) => [packKey(pack), pack.priced]));
+  const costs = lines.flatMap((line) => {
+    if (!line.packsBought) return [];
+    const paid = priced.get(packKey(line));
+    if (paid)
+      return divide(
+        decimal(paid.linePrice ?? 0).times(line.packsBought),
+        paid.packsBought,
+        2,
+        'nearest',
+      );
+    const quote = quotes.get(line.quoteId ?? '');
+    return quote && quote.packSize === line.packSize
+      ? decimal(quote.packPrice).times(line.packsBought)
+      : [];
+  });
+  if (costs.length === 0 || costs.length < lines.length) return null;
   return {
-    materialId: material.id,
-    quoteId: quote?.id ?? null,
-    packsBought: Math.min(PACKS.max, Math.max(1, packs)),
-    packSize: quote?.packSize ?? null,
-    linePrice: null,
+    amount: sum(costs),
+    source: lines.some((line) => priced.get(packKey(line))) ? 'paid' : 'quoted',
   };
 }
 
-/** A line for each of these quotes, in the project's order. */
-export function linesFor({ materials }: ProjectPlan, quoteIds: readonly string[]): NewLine[] {
-  const wanted = new Set(quoteIds);
-  return materials.flatMap((figures) =>
-    figures.material.quotes
-      .filter(({ id }) => wanted.has(id))
-      .map((quote) => lineFor(figures, quote)),
-  );
-}
-
-/** The lines at quoted prices. Null unless each line is a pack that its quote still offers. */
-export function quotedEstimate(
-  typedLines: readonly ReadLine[],
-  figuresById: FiguresById,
-): Decimal | null {
-  const costs = typedLines.flatMap((line) => {
-    const { packsBought, packSize } = packsOf(line);
-    const quote = figuresById
-      .get(line.materialId)
-      ?.material.quotes.find(({ id }) => id === line.quoteId);
-    return quote?.packSize === packSize && packsBought > 0
-      ? decimal(quote.packPrice).times(packsBought)
-      : [];
-  });
-  return costs.length > 0 && costs.length === typedLines.length ? sum(costs) : null;
-}
-
-/** The line prices set against the amount paid. Null when no line has one. */
-export function describeLinePrices(
-  typedLines: readonly ReadLine[],
-  paid: number | undefined,
-  currency: string,
-): string | null {
-  const prices = typedLines.flatMap((line) => line.linePrice ?? []);
-  if (prices.length === 0) return null;
-  const total = sum(prices);
-  const subject =
-    prices.length === typedLines.length
-      ? 'Line prices'
-      : `Prices on ${prices.length} of ${typedLines.length} lines`;
-  const sentence = `${subject} come to ${formatMoney(total, currency)}`;
-  if (paid === undefined) return sentence;
-  return `${sentence}, ${total.eq(paid) ? 'the same as' : `${moreOrLess(total.minus(paid), currency)} than`} you paid`;
-}
+export type Estimate = ReturnType<typeof estimateOf>;

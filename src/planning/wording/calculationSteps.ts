@@ -1,8 +1,8 @@
 import type { Option } from '../comparison';
 import { decimal, divide, type Decimal, type Numeric } from '../decimal';
+import type { Movement } from '../ledger';
 import type { MaterialFigures } from '../materialFigures';
-import { cover, shortOf, withOneFewer, type OneFewer } from '../packs';
-import type { Line } from '../records';
+import { cover, shortOf, withOneFewer, type Cover, type OneFewer, type Pack } from '../packs';
 import {
   formatAmount,
   formatCount,
@@ -34,6 +34,11 @@ function difference(a: Decimal, b: Numeric, result: Decimal): string {
 
 const ceiling = (quantity: Decimal, packSize: number, held: Decimal) =>
   `ceil(${formatExact(quantity)} / ${formatExact(packSize)}) ${held.gte(quantity) ? '=' : '≈'}`;
+
+const costWorking = ({ packs: count, cost }: Cover, { packPrice }: Pack) => ({
+  working: `${formatExact(count)} × ${formatAmount(packPrice)} =`,
+  result: formatAmount(cost),
+});
 
 /** The division in words: 5.06, rounded up. */
 function describeQuotient(quantity: Decimal, packSize: number, count: number): string {
@@ -124,8 +129,7 @@ export function quoteSteps(figures: MaterialFigures, option: Option, currency: s
     wholePacksStep(figures, option),
     {
       title: 'Cost',
-      working: `${formatExact(option.packs)} × ${formatAmount(quote.packPrice)} =`,
-      result: formatAmount(option.cost),
+      ...costWorking(option, quote),
       note: `Packs times pack price, in ${currency}`,
     },
     {
@@ -141,27 +145,29 @@ export function quoteSteps(figures: MaterialFigures, option: Option, currency: s
 /** From what was bought to what is left to buy in packs of this size. Empty before any purchase. */
 export function purchaseSteps(
   figures: MaterialFigures,
-  lines: readonly Line[],
+  lines: readonly Movement[],
   { quote }: Option,
 ): Step[] {
   if (lines.length === 0) return [];
-  const { toBuy, purchased, shortage, extra, isCovered } = figures;
-  const { unit, alreadyHave } = figures.material;
+  const { toBuy, purchased, gap, shortage, extra, isCovered } = figures;
+  const { unit, alreadyHave, hasEnough } = figures.material;
   const remaining = cover(shortage, quote);
-  const bought = lines.map(
-    (line) => `${formatExact(line.packsBought)} × ${formatExact(line.packSize)}`,
-  );
+  const terms = (sign: number) =>
+    lines
+      .filter((line) => Math.sign(line.packs) === sign)
+      .map((line) => `${formatExact(line.packsBought)} × ${formatExact(line.packSize)}`);
+  const returned = terms(-1);
   return [
     {
       title: 'Purchased',
-      working: `${bought.join(' + ')} =`,
+      working: `${[terms(1).join(' + '), ...returned].join(' − ')} =`,
       result: exactly(purchased, unit),
-      note: 'Packs bought times their pack size',
+      note: `Packs bought times their pack size${returned.length > 0 ? ', less those returned' : ''}`,
     },
     {
       title: 'Shortage',
-      working: difference(toBuy, purchased, shortage),
-      result: exactly(shortage, unit),
+      working: difference(toBuy, purchased, gap),
+      result: exactly(gap, unit),
       note: extra.gt(0)
         ? `You have ${exactly(extra, unit)} extra`
         : `${alreadyHave ? 'To buy' : 'Needed'} less purchased`,
@@ -171,8 +177,17 @@ export function purchaseSteps(
       working: ceiling(shortage, quote.packSize, remaining.held),
       result: formatExact(remaining.packs),
       note: isCovered
-        ? 'Nothing is left to buy'
-        : `${formatAmount(remaining.cost)} still to pay with this quote`,
+        ? `${hasEnough ? 'You have enough, so nothing' : 'Nothing'} is left to buy`
+        : describeQuotient(shortage, quote.packSize, remaining.packs),
     },
+    ...(isCovered
+      ? []
+      : [
+          {
+            title: 'To finish',
+            ...costWorking(remaining, quote),
+            note: 'Remaining packs times pack price',
+          },
+        ]),
   ];
 }

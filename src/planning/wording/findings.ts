@@ -1,7 +1,8 @@
-import type { Decimal } from '../decimal';
 import { isActive } from '../lifecycle';
-import type { ProjectPlan } from '../projectPlan';
-import { formatCount, formatMoney } from './format';
+import type { ProjectPlan, Totals } from '../projectPlan';
+import { formatCount, formatExact, formatMoney, formatQuantity } from './format';
+
+const NOTHING_PLANNED = 'Nothing is planned yet';
 
 /** A statement, and whether it is good or bad news. */
 export interface Finding {
@@ -9,35 +10,63 @@ export interface Finding {
   mood: 'good' | 'neutral' | 'bad';
 }
 
-function against(target: string, difference: Decimal, currency: string): Finding {
-  if (difference.eq(0)) return { text: `Exactly on ${target}`, mood: 'neutral' };
-  const amount = formatMoney(difference, currency);
-  return difference.gt(0)
-    ? { text: `${amount} over ${target}`, mood: 'bad' }
-    : { text: `${amount} under ${target}`, mood: 'good' };
-}
-
 /** Paid against planned. While anything is short, unspent is not saved. */
 export function describeVariance({ project, totals, shortages }: ProjectPlan): Finding {
-  const finding = against('plan', totals.variance, project.currencyCode);
-  if (finding.mood !== 'good' || shortages.length === 0) return finding;
+  const { variance, hasPlan } = totals;
+  if (!hasPlan)
+    return { text: isActive(project) ? NOTHING_PLANNED : 'Nothing was planned', mood: 'neutral' };
+  if (variance.eq(0)) return { text: 'Exactly on plan', mood: 'neutral' };
+  const amount = formatMoney(variance, project.currencyCode);
+  if (variance.gt(0)) return { text: `${amount} over plan`, mood: 'bad' };
+  if (shortages.length === 0) return { text: `${amount} under plan`, mood: 'good' };
   const caveat = isActive(project)
     ? ' so far'
     : `, with ${formatCount(shortages.length, 'material')} short`;
-  return { text: finding.text + caveat, mood: 'neutral' };
+  return { text: `${amount} under plan${caveat}`, mood: 'neutral' };
 }
 
-/** Paid against the budget, as a finished project reports it. */
-export const describePaidAgainstBudget = ({ project, totals }: ProjectPlan): Finding | null =>
-  project.budget === null
-    ? null
-    : against('budget', totals.actual.minus(project.budget), project.currencyCode);
+/** Which of the two has taken the remaining budget below zero, if either has. */
+export function whatIsOverBudget({
+  budgetRemaining,
+  actual,
+  planned,
+}: Totals): 'Plan' | 'Paid' | null {
+  if (!budgetRemaining?.lt(0)) return null;
+  return actual.gte(planned) ? 'Paid' : 'Plan';
+}
 
-/** Null unless the forecast is over budget. */
+/** A forecast over budget. It is said only while the remaining budget does not say so itself. */
 export const describeForecast = ({ project, totals }: ProjectPlan): Finding | null =>
-  totals.forecastOverBudget.gt(0)
+  isActive(project) && totals.forecastOverBudget.gt(0) && !whatIsOverBudget(totals)
     ? {
-        text: `That would be ${formatMoney(totals.forecastOverBudget, project.currencyCode)} over budget`,
+        text: `Heading ${formatMoney(totals.forecastOverBudget, project.currencyCode)} over budget`,
         mood: 'bad',
       }
     : null;
+
+/**
+ * What is left to buy: the `cost` of the planned materials that are short, or else a `state` in
+ * its place, and the unplanned ones that either leaves out.
+ */
+export function describeStillToBuy({ project, totals, shortages }: ProjectPlan) {
+  const unplanned = shortages.filter(({ isUnplanned }) => isUnplanned).length;
+  const leftOut = unplanned > 0 ? `${formatExact(unplanned)} not planned` : undefined;
+  if (shortages.length > unplanned)
+    return { cost: formatMoney(totals.stillToBuy, project.currencyCode), leftOut };
+  if (unplanned === 0) return { state: 'Nothing left to buy' };
+  return totals.hasPlan
+    ? { state: 'All that is planned is bought', leftOut }
+    : { state: NOTHING_PLANNED };
+}
+
+/** What makes a ledger impossible, if anything does. */
+export function describeOverdraft({ project, materials, totals }: ProjectPlan): string | null {
+  const overdrawn = materials.find(({ purchased }) => purchased.lt(0));
+  if (overdrawn) {
+    const { name, unit } = overdrawn.material;
+    return `${formatQuantity(overdrawn.purchased.abs(), unit)} more ${name} returned than bought`;
+  }
+  return totals.actual.lt(0)
+    ? `${formatMoney(totals.actual, project.currencyCode)} more refunded than paid`
+    : null;
+}

@@ -1,10 +1,8 @@
 import type { Decimal } from '../decimal';
+import { storeKey } from '../listToBuy';
 import type { MaterialFigures, Switch } from '../materialFigures';
 import type { Pack } from '../packs';
-import { findFigures, type ProjectPlan } from '../projectPlan';
-import type { Material, MaterialEntry, PurchaseEntry, Quote } from '../records';
-import { storeKey } from '../shopping';
-import { formatDay } from './dates';
+import type { Material, MaterialEntry, Quote } from '../records';
 import { formatCount, formatExact, formatMoney, formatQuantity } from './format';
 
 /** A, B and C. */
@@ -34,25 +32,6 @@ export const describePack = (
 export const describePacks = (packs: number, packSize: number, unit: string): string =>
   `${formatExact(packs)} × ${formatQuantity(packSize, unit)}`;
 
-/** Tue 5 Jan 2027 · Brindlow DIY. */
-export const describeDayAndStore = ({ date, store }: PurchaseEntry): string =>
-  formatDay(date) + (store && ` · ${store}`);
-
-const LINES_NAMED = 4;
-
-/** 4 × Tile adhesive, 3 × Primer. */
-export function describeLines({ lines }: PurchaseEntry, plan: ProjectPlan): string {
-  if (lines.length === 0) return 'No materials';
-  const named = lines
-    .slice(0, LINES_NAMED)
-    .map(
-      (line) =>
-        `${formatExact(line.packsBought)}\u00a0×\u00a0${findFigures(plan, line.materialId)?.material.name}`,
-    )
-    .join(', ');
-  return lines.length > LINES_NAMED ? `${named} and ${lines.length - LINES_NAMED} more` : named;
-}
-
 /** The quote's label, with as much of its pack as tells it from the material's other quotes. */
 export function quoteName(
   quote: Quote,
@@ -67,7 +46,7 @@ export function quoteName(
   return `${quote.label} (${sharesSize ? describePack(quote, unit, currency) : formatQuantity(quote.packSize, unit)})`;
 }
 
-/** 25.8 kg short · 2 packs, 0.38 m² extra, or Covered. */
+/** 25.8 kg short · 2 packs, 0.38 m² extra, Covered or Enough. */
 export function describeGap({
   material,
   choice,
@@ -75,6 +54,7 @@ export function describeGap({
   extra,
   isCovered,
 }: MaterialFigures): string {
+  if (material.hasEnough) return 'Enough';
   if (isCovered) return extra.gt(0) ? `${formatQuantity(extra, material.unit)} extra` : 'Covered';
   const packs = choice ? formatCount(choice.remaining.packs, 'pack') : '—';
   return `${formatQuantity(shortage, material.unit)} short · ${packs}`;
@@ -86,19 +66,6 @@ export function describeSwitch(
   currency: string,
 ): string {
   return `Switching to ${quoteName(quote, material, currency)} saves ${formatMoney(saving, currency)}`;
-}
-
-/** Where a purchase leaves a material. */
-export function describeEffect({
-  shortage,
-  extra,
-  isCovered,
-  material: { unit },
-}: MaterialFigures): string {
-  if (!isCovered) return `${formatQuantity(shortage, unit)} still short`;
-  return extra.gt(0)
-    ? `Covers the need, ${formatQuantity(extra, unit)} extra`
-    : 'Covers the need exactly';
 }
 
 /** 6 packs × 15 kg · Brindlow DIY, or what is to be done to get there. */

@@ -18,7 +18,7 @@ function routeTo({ kind, id, projectId, materialId = '' }: FormSubject): AnyRout
     case 'quote':
       return ['QuoteForm', { projectId, materialId, quoteId: id }];
     default:
-      return ['Purchase', { projectId, purchaseId: id }];
+      return ['Purchase', { projectId, purchaseId: id, kind }];
   }
 }
 
@@ -28,27 +28,29 @@ function Offer({ draft }: { draft: Draft }) {
   const plan = useLazyPlan(draft.projectId);
   if (!canResume(draft, plan)) return null;
 
+  function handleResume() {
+    if (plan) navigation.navigate('Project', { projectId: draft.projectId });
+    navigation.navigate(...routeTo(draft));
+  }
+
   async function handleDiscard() {
     if (await confirmDiscard()) await drafts.drop(draft.id);
   }
 
   return (
-    <Notice
-      tone="info"
-      icon="create-outline"
-      title={`Unsaved: ${titleOf(draft)}`}
-      text={`What you entered${plan ? ` in ${plan.project.name}` : ''} is still here.`}
-    >
-      <View className="ml-auto max-w-full flex-row flex-wrap justify-end gap-x-4 pt-1">
-        <TextButton label="Discard" size="label" onPress={handleDiscard} />
-        <Button
-          label="Resume"
-          isCompact
-          onPress={() => navigation.navigate(...routeTo(draft))}
-          className="min-w-30"
-        />
-      </View>
-    </Notice>
+    <View className="pt-2.5">
+      <Notice
+        tone="info"
+        icon="create-outline"
+        title={`Unsaved: ${titleOf(draft)}`}
+        text={`What you entered${plan ? ` in ${plan.project.name}` : ''} is still here.`}
+      >
+        <View className="w-full flex-row flex-wrap justify-end gap-x-4 pt-1">
+          <TextButton label="Discard" size="label" color="info" onPress={handleDiscard} />
+          <Button label="Resume" isCompact onPress={handleResume} className="min-w-30" />
+        </View>
+      </Notice>
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -52,6 +52,8 @@ interface EditorScreenProps<Values extends FieldValues>
   extends SaveButtonsProps<Values>, PropsWithChildren {
   /** How much to keep in view under the focused field, where the form answers what is typed. */
   answerRoom?: number;
+  /** Stands in the header. */
+  action?: ReactNode;
 }
 
 /** The frame of every form, with Save above the keyboard. */
@@ -59,6 +61,7 @@ export function EditorScreen<Values extends FieldValues>({
   editor,
   onSaveAndAddAnother,
   answerRoom = MESSAGE_ROOM,
+  action,
   children,
 }: EditorScreenProps<Values>) {
   const [keyTarget, setKeyTarget] = useState<KeyTarget | null>(null);
@@ -67,7 +70,12 @@ export function EditorScreen<Values extends FieldValues>({
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen>
-      <ScreenHeader title={titleOf(editor.subject)} exit="Close" onExit={navigation.goBack} />
+      <ScreenHeader
+        title={titleOf(editor.subject)}
+        aside={action}
+        exit="Close"
+        onExit={navigation.goBack}
+      />
       <FormScroller footerHeight={footerHeight} answerRoom={answerRoom}>
         <KeyTargetContext value={setKeyTarget}>{children}</KeyTargetContext>
       </FormScroller>

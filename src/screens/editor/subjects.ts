@@ -7,6 +7,7 @@ const NAMES: Record<FormSubject['kind'], { noun: string; whenNew: string }> = {
   material: { noun: 'Material', whenNew: 'New material' },
   quote: { noun: 'Quote', whenNew: 'New quote' },
   purchase: { noun: 'Purchase', whenNew: 'Record purchase' },
+  return: { noun: 'Return', whenNew: 'Record return' },
 };
 
 export const nounOf = ({ kind }: Pick<FormSubject, 'kind'>): string => NAMES[kind].noun;

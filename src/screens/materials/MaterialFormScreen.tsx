@@ -6,9 +6,9 @@ import { SheetBody } from '@/components/ui/sheet/SheetBody';
 import { ask } from '@/components/ui/sheet/sheetStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { materialForm } from '@/planning/input/materialForm';
+import { purchasesOf } from '@/planning/ledger';
 import { findFigures } from '@/planning/projectPlan';
 import type { MaterialEntry } from '@/planning/records';
-import { purchasesOf } from '@/planning/shopping';
 import { formatCount } from '@/planning/wording/format';
 import { alsoDeletes } from '@/planning/wording/phrases';
 import { usePlan, useRuntime } from '@/store/hooks';
@@ -24,7 +24,7 @@ export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialF
   const { actions } = useRuntime();
   const plan = usePlan(projectId);
   const saved = findFigures(plan, materialId)?.material;
-  const purchases = saved ? purchasesOf(plan, saved.id) : [];
+  const purchases = saved ? purchasesOf(plan.purchases, saved.id) : [];
 
   const editor = useEditor({
     subject: { kind: 'material', id: materialId, isNew: !saved, projectId },
@@ -48,7 +48,8 @@ export function MaterialFormScreen({ route, navigation }: ScreenProps<'MaterialF
         <Button label="OK" variant="tint" onPress={dismiss} />
       </SheetBody>
     ));
-    if (purchaseId) navigation.navigate('Purchase', { projectId, purchaseId });
+    if (purchaseId)
+      navigation.navigate('Purchase', { projectId, purchaseId, atMaterial: materialId });
   }
 
   const remove = (material: MaterialEntry) =>

@@ -9,9 +9,11 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { ScreenProps } from '@/navigation/routes';
+import { purchasesOf } from '@/planning/ledger';
 import { isActive } from '@/planning/lifecycle';
-import { purchasesOf } from '@/planning/shopping';
-import { useMaterialFigures, usePlan } from '@/store/hooks';
+import { isPartBought } from '@/planning/materialFigures';
+import { useMaterialFigures, usePlan, useRuntime } from '@/store/hooks';
+import { attempt } from '../failures/attempt';
 import { PhotoTray } from '../photos/PhotoTray';
 import { useProjectCommands } from '../projects/useProjectCommands';
 import { QuoteComparison } from '../quotes/QuoteComparison';
@@ -20,11 +22,17 @@ export function MaterialScreen({ route, navigation }: ScreenProps<'Material'>) {
   const { projectId, materialId } = route.params;
   const plan = usePlan(projectId);
   const figures = useMaterialFigures(plan, materialId);
+  const { actions } = useRuntime();
   const { reopen } = useProjectCommands();
   const { project } = plan;
   const { material } = figures;
-  const purchases = purchasesOf(plan, materialId);
+  const purchases = purchasesOf(plan.purchases, materialId);
   const canEdit = isActive(project);
+
+  const handleEnough = () =>
+    attempt('Could not change the material', () =>
+      actions.markMaterials(projectId, [materialId], { hasEnough: !material.hasEnough }),
+    );
 
   return (
     <Screen>
@@ -41,7 +49,14 @@ export function MaterialScreen({ route, navigation }: ScreenProps<'Material'>) {
       <ScreenBody>
         <LongName name={material.name} />
         <ReadOnlyBanner project={project} onReopen={reopen} />
-        <MaterialNeed figures={figures} />
+        <MaterialNeed figures={figures}>
+          {canEdit && (material.hasEnough || isPartBought(figures)) && (
+            <TextButton
+              label={material.hasEnough ? 'I need more' : 'I have enough'}
+              onPress={handleEnough}
+            />
+          )}
+        </MaterialNeed>
         <QuoteComparison project={project} figures={figures} />
         {purchases.length > 0 && (
           <Section title="Purchases">

@@ -56,6 +56,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
       {canEdit && hasMaterials && (
         <Forecast
           plan={plan}
+          onOpenList={() => navigation.navigate('Purchases', { projectId, tab: 'To buy' })}
           onRecordPurchase={() => navigation.navigate('Purchase', { projectId })}
         />
       )}
@@ -86,7 +87,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
       <ScreenHeader
         title="Project"
         name={project.name}
-        badge={<Badge {...STATUS_BADGES[project.status]} />}
+        aside={<Badge {...STATUS_BADGES[project.status]} />}
         onExit={navigation.goBack}
       >
         <IconButton
@@ -116,7 +117,11 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
           <EmptyState
             illustration={<Emblem name="layers-outline" />}
             title="No materials yet"
-            text={`${canEdit ? 'Add' : 'Reopen the project to add'} what the job needs, such as tiles, paint or timber.`}
+            text={
+              canEdit
+                ? 'Add what the job needs, such as tiles, paint or timber.'
+                : 'None were added.'
+            }
           />
         }
       />
@@ -125,7 +130,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>) {
           label={purchases.length > 0 ? `Purchases · ${purchases.length}` : 'Purchases'}
           icon="receipt-outline"
           variant="tint"
-          onPress={() => navigation.navigate('Purchases', { projectId })}
+          onPress={() => navigation.navigate('Purchases', { projectId, tab: 'Bought' })}
           className="grow"
         />
         {canEdit && (

@@ -7,6 +7,7 @@ import { Section } from '@/components/ui/Section';
 import type { ScreenProps } from '@/navigation/routes';
 import { compare } from '@/planning/comparison';
 import { workingOf } from '@/planning/input/materialForm';
+import { movementsByMaterial } from '@/planning/ledger';
 import { isActive } from '@/planning/lifecycle';
 import { needSteps, purchaseSteps, quoteSteps } from '@/planning/wording/calculationSteps';
 import { useMaterialFigures, usePlan } from '@/store/hooks';
@@ -24,9 +25,7 @@ export function CalculationScreen({ route, navigation }: ScreenProps<'Calculatio
     ({ quote }) => quote.id === quoteId,
   );
   if (!option) return null;
-  const lines = purchases
-    .flatMap((purchase) => purchase.lines)
-    .filter((line) => line.materialId === materialId);
+  const lines = movementsByMaterial(purchases).get(materialId) ?? [];
   const planning = [
     ...needSteps(figures, workingOf(material)),
     ...quoteSteps(figures, option, project.currencyCode),

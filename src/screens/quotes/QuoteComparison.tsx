@@ -42,7 +42,11 @@ export function QuoteComparison({ project, figures }: QuoteComparisonProps) {
       <EmptyState
         illustration={<PacksIllustration />}
         title="No quotes yet"
-        text={`${canEdit ? 'Add' : 'Reopen the project to add'} the size and price of each pack on sale, and see which is cheapest for this job.`}
+        text={
+          canEdit
+            ? 'Add the size and price of each pack on sale, and see which is cheapest for this job.'
+            : 'None were added.'
+        }
       />
     );
   }

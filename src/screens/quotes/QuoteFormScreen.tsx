@@ -1,7 +1,7 @@
 import { QuoteFields } from '@/components/quotes/QuoteFields';
 import type { Routes, ScreenProps } from '@/navigation/routes';
 import { quoteForm } from '@/planning/input/quoteForm';
-import { storesOf } from '@/planning/shopping';
+import { storesOf } from '@/planning/listToBuy';
 import { useMaterialFigures, usePlanOnOpening, useRuntime } from '@/store/hooks';
 import { EditorScreen } from '../editor/EditorScreen';
 import { useRecordId } from '../editor/subjects';

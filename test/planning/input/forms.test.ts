@@ -1,16 +1,18 @@
 import { suggestCurrencies } from '@/planning/input/currencies';
 import { materialForm, requiredTextIn, workingOf } from '@/planning/input/materialForm';
 import { projectForm } from '@/planning/input/projectForm';
-import { lineValues, purchaseForm, readLines } from '@/planning/input/purchaseForm';
+import { purchaseForm, startPurchase } from '@/planning/input/purchaseForm';
 import {
-  describeLinePrices,
+  estimateOf,
   figuresWithLines,
   lineFor,
-  quotedEstimate,
+  lineValues,
+  readLines,
 } from '@/planning/input/purchaseLines';
 import { quoteForm } from '@/planning/input/quoteForm';
-import { describeEffect } from '@/planning/wording/phrases';
-import { aJob, aProject, aQuote, plain } from '../../support/inputs';
+import { planWithout } from '@/planning/projectPlan';
+import { describeEffect, describeLinePrices } from '@/planning/wording/purchases';
+import { aJob, aProject, aQuote, plain, quotesOf } from '../../support/inputs';
 
 function read(reader, values) {
   const { data, error } = reader.schema.safeParse(
@@ -86,33 +88,35 @@ test('a required quantity keeps its sum, which gives way in another unit only if
 });
 
 describe('the lines of a purchase', () => {
-  const quotes = [aQuote(5, 8), aQuote(20, 30)];
-  const { plan, figures, lines } = aJob({ quotes, selected: 0, bought: [[4, 5]] });
-  const rest = lineValues(lineFor(figures, quotes[0]), '.');
-  const [large, unquoted] = [quotes[1], null].map((quote) =>
+  const quotes = quotesOf('5@8 20@30');
+  const { plan, figures } = aJob({ quotes, selected: 0, bought: [[4, 5]] });
+  const [rest, large, unquoted] = [...quotes, undefined].map((quote) =>
     lineValues(lineFor(figures, quote), '.'),
   );
-  const figuresById = (typedLines, replaced = []) =>
-    figuresWithLines(readLines(typedLines, plan), plan.materials, replaced);
-  const effect = (...args) => plain(describeEffect(figuresById(...args).get('m'), 'kg'));
+  const numbersIn = (lines) => readLines(lines, plan, '.');
+  const effect = (lines, against = plan) =>
+    plain(
+      describeEffect(figuresWithLines(against, 'purchase', numbersIn(lines)).get('m'), 'purchase'),
+    );
 
-  test('offers the packs that remain', () => {
+  test('offer the packs that remain', () => {
     expect([rest.packsBought, large.packsBought]).toEqual(['2', '1']);
     expect(effect([rest])).toBe('Covers the need, 4.7 kg extra');
   });
 
-  test('reads a pack size with its unit, as a quote does', () => {
+  test('read a pack size with its unit, as a quote does', () => {
     const values = { amountPaid: '8', lines: [{ ...rest, packSize: '5 kg' }] };
-    expect(read(purchaseForm(plan), values).lines[0].packSize).toBe(5);
+    expect(read(purchaseForm(plan, startPurchase(plan)), values).lines[0].packSize).toBe(5);
   });
 
-  test('counts an edited purchase once, and every line of a material', () => {
-    expect(effect([rest, rest], lines)).toBe('5.3 kg still short');
+  test('count an edited purchase once, and every line of a material', () => {
+    expect(effect([rest, rest], planWithout(plan, plan.purchases[0].id))).toBe(
+      '5.3 kg still short',
+    );
   });
 
-  test('is estimated only while every line is a quoted pack', () => {
-    const estimate = (typedLines) =>
-      quotedEstimate(readLines(typedLines, plan), figuresById(typedLines))?.toFixed();
+  test('are estimated only while each is a quoted pack', () => {
+    const estimate = (lines) => estimateOf(numbersIn(lines), plan, [])?.amount.toFixed();
     expect(estimate([rest, large])).toBe('46');
     expect([[], [rest, unquoted], [{ ...rest, packSize: '10' }]].map(estimate)).toEqual([
       undefined,
@@ -121,13 +125,12 @@ describe('the lines of a purchase', () => {
     ]);
   });
 
-  test('sets line prices against the amount paid', () => {
+  test('set their prices against the amount paid', () => {
     const priced = { ...rest, linePrice: '15,50' };
-    expect(describeLinePrices(readLines([rest], plan), 16, 'EUR')).toBeNull();
-    expect(describeLinePrices(readLines([priced], plan), 15.5, 'EUR')).toBe(
-      'Line prices come to €15.50, the same as you paid',
-    );
-    expect(describeLinePrices(readLines([priced, rest], plan), 20, 'EUR')).toBe(
+    const said = (lines, paid) => describeLinePrices(numbersIn(lines), paid, 'purchase', 'EUR');
+    expect(said([rest], 16)).toBeNull();
+    expect(said([priced], 15.5)).toBe('Line prices come to €15.50, the same as you paid');
+    expect(said([priced, rest], 20)).toBe(
       'Prices on 1 of 2 lines come to €15.50, €4.50 less than you paid',
     );
   });

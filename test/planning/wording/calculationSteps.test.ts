@@ -32,7 +32,9 @@ test('the steps for 23 kg + 10% in 5 kg packs, with four bought', () => {
     '25.3 − 20 = 5.3 kg',
     'Needed less purchased',
     'ceil(5.3 / 5) = 2',
-    '16.00 still to pay with this quote',
+    '1.06, rounded up',
+    '2 × 8.00 = 16.00',
+    'Remaining packs times pack price',
   ]);
 });
 

@@ -12,11 +12,19 @@ const HEADER_AND_FIELD = 136;
 interface FormScroll {
   /** Scrolls by as much as the form next grows, so that a control below the growth stays under the finger. */
   holdStill(): void;
+  scrollTo(view: View): void;
 }
 
 const FormScrollContext = createContext<FormScroll | null>(null);
 
 export const useFormScroll = (): FormScroll | null => use(FormScrollContext);
+
+/** Has the form open at this place. */
+export function ScrollHere() {
+  const scroll = useFormScroll();
+  const spot = useRef<View>(null);
+  return <View ref={spot} onLayout={() => spot.current && scroll?.scrollTo(spot.current)} />;
+}
 
 interface FormScrollerProps extends PropsWithChildren {
   /** Of the bar that rides on the keyboard. */
@@ -31,10 +39,17 @@ export function FormScroller({ footerHeight, answerRoom, children }: FormScrolle
   const { top } = useSafeAreaInsets();
   const spare = height - top - HEADER_AND_FIELD - footerHeight - USUAL_KEYBOARD;
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
   const place = useRef({ offset: 0, height: 0, isHeld: false });
   const [scroll] = useState<FormScroll>(() => ({
     holdStill() {
       place.current.isHeld = true;
+    },
+    scrollTo(view) {
+      if (!content.current) return;
+      view.measureLayout(content.current, (_, y) =>
+        scroller.current?.scrollTo({ y: Math.max(0, y - HEADER_AND_FIELD), animated: false }),
+      );
     },
   }));
 
@@ -57,6 +72,7 @@ export function FormScroller({ footerHeight, answerRoom, children }: FormScrolle
       }}
     >
       <View
+        ref={content}
         className="gap-3 px-4 pb-6 pt-1"
         onLayout={({ nativeEvent }) => handleHeight(nativeEvent.layout.height)}
       >

@@ -1,4 +1,5 @@
 import { FlatList, View } from 'react-native';
+import { Badge } from '../Badge';
 import { Icon, type IconName } from '../Icon';
 import { Pressable } from '../Pressable';
 import { Caption, Text } from '../Text';
@@ -9,14 +10,17 @@ export interface MenuItem {
   icon: IconName;
   detail?: string;
   isDestructive?: boolean;
+  /** Marks the choice that is in force. */
+  isCurrent?: boolean;
   onPress: () => void;
 }
 
-function MenuRow({ label, icon, detail, isDestructive, onPress }: MenuItem) {
+function MenuRow({ label, icon, detail, isDestructive, isCurrent, onPress }: MenuItem) {
   const color = isDestructive ? 'danger' : 'ink';
   return (
     <Pressable
       role="button"
+      accessibilityState={{ selected: isCurrent }}
       onPress={onPress}
       className={`min-h-13 flex-row items-center gap-3.5 border-divider py-2 active:opacity-60 ${isDestructive ? 'border-t' : ''}`}
     >
@@ -27,6 +31,7 @@ function MenuRow({ label, icon, detail, isDestructive, onPress }: MenuItem) {
         </Text>
         {!!detail && <Caption>{detail}</Caption>}
       </View>
+      {isCurrent && <Badge label="Current" tone="accent" icon="checkmark" />}
     </Pressable>
   );
 }
