@@ -1,3 +1,4 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
 import countryToCurrency from 'country-to-currency';
 import { showToast } from '@/components/ui/toast';
 import type { Device } from '@/device/device';
@@ -16,14 +17,20 @@ const CURRENCIES: Record<string, string> = countryToCurrency;
 
 /** The phone's own implementations where they work in a browser, and stand-ins for the rest. */
 export const browserDevice: Device = {
-  async connectDatabase() {
-    await claimDatabase();
-    const connection = await connectExpoSqlite();
-    if (switches.has('sample')) {
-      const { loadSample } = await import('./sample/loadSample');
-      await loadSample(browserDevice, connection);
-    }
-    return connection;
+  databases: {
+    async connect(name) {
+      await claimDatabase();
+      const connection = await connectExpoSqlite(name);
+      if (switches.has('sample')) {
+        switches.delete('sample');
+        const { loadSample } = await import('./sample/loadSample');
+        await loadSample(browserDevice, connection);
+      }
+      return connection;
+    },
+    // A browser's SQLite file is out of reach.
+    size: async () => 0,
+    remove: deleteDatabaseAsync,
   },
   crypto: expoCrypto,
   files: browserFiles,

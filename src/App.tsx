@@ -12,11 +12,12 @@ import { Spinner } from './components/ui/Spinner';
 import { ToastHost } from './components/ui/toast';
 import type { Device } from './device/device';
 import { Navigator } from './Navigator';
+import { DamagedScreen } from './screens/backup/DamagedScreen';
 import { FailureScreen } from './screens/failures/FailureScreen';
 import { WelcomeScreen } from './screens/pages/WelcomeScreen';
+import { useStartup, type Startup } from './startup';
 import { RuntimeContext } from './store/hooks';
 import { useAppFonts } from './theme/useAppFonts';
-import { useStartup, type Startup } from './useStartup';
 
 interface AppProps {
   device: Device;
@@ -48,6 +49,8 @@ function Stage({ device, startup }: StageProps) {
       </View>
     );
   }
+  if (startup.status === 'damaged')
+    return <DamagedScreen device={device} onRestart={startup.retry} />;
   if (startup.status === 'failed') {
     return (
       <FailureScreen

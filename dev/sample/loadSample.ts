@@ -8,7 +8,7 @@ import household from './household.backup.json';
 export async function loadSample(device: Device, connection: SqlConnection): Promise<void> {
   const { store, backups } = await startRuntime({
     ...device,
-    connectDatabase: async () => connection,
+    databases: { ...device.databases, connect: async () => connection },
   });
   if (store.getState().projects.length > 0) return;
   const job = { signal: new AbortController().signal, onProgress: () => undefined };

@@ -5,6 +5,7 @@ import { browserFiles, readerOf } from './files';
 export const pickedFile = (blob: Blob): PickedFile => ({
   size: blob.size,
   open: async () => readerOf(blob),
+  discard: async () => undefined,
 });
 
 const DOWNLOAD_TIME_MS = 60_000;

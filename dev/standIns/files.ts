@@ -73,9 +73,7 @@ function folder(folderName: string): Folder {
 
 /** The app's folders, in the browser's private file system, where they outlive a reload. */
 export const browserFiles: Files = {
-  photos: folder('photos'),
-  snapshots: folder('snapshots'),
-  drafts: folder('drafts'),
+  folder,
   cache: folder('cache'),
   async freeSpace() {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();

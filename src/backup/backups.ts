@@ -1,28 +1,36 @@
 import type { Database } from '@/db/database';
+import { noteExport, readLastExport } from '@/db/services/lastExport';
 import { countRecords, readRecords, replaceRecords } from '@/db/services/records';
-import { readSnapshot } from '@/db/services/snapshots';
 import type { PickedFile } from '@/device/backupPicker';
 import type { Device } from '@/device/device';
 import type { PhotoLibrary } from '@/photos/library';
-import type { Counts, Project, Records } from '@/planning/records';
+import type { Counts, Project } from '@/planning/records';
 import { Refusal } from '@/planning/Refusal';
+import { formatBytes } from '@/planning/wording/format';
+import { sizeKeptAside } from './dataSets';
+import type { Seal } from './digest';
 import { createExporter, type Destination } from './exporter';
+import { countsOf } from './format';
 import { progressReporter, type Job } from './job';
 import { readBackup } from './read';
-import type { Snapshots } from './snapshot';
+import type { PreviousData, Snapshots } from './snapshot';
 import type { Backup } from './validate';
 
 export type Backups = ReturnType<typeof createBackups>;
 
 export interface Holdings {
   counts: Counts;
-  /** When the last restore set the data before it aside. Null when there has been none. */
-  restoredAt: string | null;
+  /** Null when there has been no restore. */
+  previous: PreviousData | null;
+  lastExportAt: string | null;
+  /** The size of the damaged data that is set aside, if any is. */
+  bytesKeptAside: number | null;
 }
 
 /** What a restore would bring in, beside what it would replace. */
 export interface Preview {
   exportedAt: string;
+  seal: Seal;
   incoming: Counts;
   present: Holdings;
 }
@@ -38,46 +46,43 @@ interface Parts {
   onRestored(projects: Project[]): void;
 }
 
-const countsOf = ({ projects, materials, batches, images }: Records): Counts => ({
-  projects: projects.length,
-  materials: materials.length,
-  batches: batches.length,
-  images: images.length,
-});
+/** An import writes a copy of the file, and then its photos, which base64 has made a third larger. */
+const WRITTEN_PER_BYTE = 1.75;
 
 export function createBackups({ device, database, library, snapshots, onRestored }: Parts) {
   const exporter = createExporter(device, library);
 
-  const holdings = (): Promise<Holdings> =>
-    database.read(async (reader) => ({
-      counts: await countRecords(reader),
-      restoredAt: (await readSnapshot(reader))?.createdAt ?? null,
-    }));
+  const holdings = async (): Promise<Holdings> => ({
+    counts: await database.read(countRecords),
+    previous: await snapshots.describe(),
+    lastExportAt: await database.read(readLastExport),
+    bytesKeptAside: await sizeKeptAside(device),
+  });
 
   /** A file left over does no harm, so a failure here never fails a restore. */
   const tidy = () => Promise.allSettled([snapshots.prune(), exporter.clearCache()]);
 
   async function read({ size = 0, open }: PickedFile, job: Job): Promise<Backup> {
-    if (size > (await device.files.freeSpace())) {
+    if (size * WRITTEN_PER_BYTE > (await device.files.freeSpace())) {
       throw new Refusal(
-        'This backup is larger than the free space on this device. Free some space, then try again.',
+        `Importing this backup takes ${formatBytes(size * WRITTEN_PER_BYTE)} of free space, and this device has less. Free some, then try again.`,
       );
     }
     const reportProgress = progressReporter(job);
     await reportProgress(0);
     const reader = await open();
-    return readBackup(reader, library, (bytes) => reportProgress(size && bytes / size)).finally(
-      () => reader.close(),
-    );
+    return readBackup(reader, library, device.crypto, (bytes) =>
+      reportProgress(size && bytes / size),
+    ).finally(() => reader.close());
   }
 
   /** Resolves to whether the data was replaced. Until the one commit, nothing that is in use has changed. */
   const restore = (load: () => Promise<Backup>, approve: Approve) =>
     library
       .withoutSweep(async () => {
-        const { exportedAt, records } = await load();
+        const { records, ...backup } = await load();
         if (
-          !(await approve({ exportedAt, incoming: countsOf(records), present: await holdings() }))
+          !(await approve({ ...backup, incoming: countsOf(records), present: await holdings() }))
         ) {
           return false;
         }
@@ -94,15 +99,18 @@ export function createBackups({ device, database, library, snapshots, onRestored
     holdings,
     tidy,
     exportAll: (destination: Destination, job: Job) =>
-      library.withoutSweep(async () =>
-        exporter.send(await database.read(readRecords), destination, job),
-      ),
+      library.withoutSweep(async () => {
+        const exported = await exporter.send(await database.read(readRecords), destination, job);
+        // A share sheet does not tell whether anything was sent. The export stands even if this fails.
+        if (destination === 'folder') await database.write(noteExport).catch(() => undefined);
+        return exported;
+      }),
     exportPrevious: (job: Job) =>
       library.withoutSweep(async () =>
         exporter.send((await snapshots.open()).records, 'folder', job),
       ),
     importFile: (file: PickedFile, job: Job, approve: Approve) =>
-      restore(() => read(file, job), approve),
+      restore(() => read(file, job).finally(file.discard), approve),
     recover: (approve: Approve) => restore(snapshots.open, approve),
   };
 }

@@ -50,7 +50,7 @@ export function createExporter(
       inUse.add(fileName);
       try {
         const writer = await cache.openWriter(fileName);
-        const leftOut = await writeBackup(records, writer, library, job).finally(() =>
+        const leftOut = await writeBackup(records, writer, library, crypto, job).finally(() =>
           writer.close(),
         );
         if (destination === 'share') {

@@ -1,8 +1,8 @@
-import type { Records } from '@/planning/records';
+import type { Counts, Records } from '@/planning/records';
 import { Refusal } from '@/planning/Refusal';
 import { formatExact } from '@/planning/wording/format';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 /** A backup's lists, in the order that they are written. */
 export const KINDS = [
@@ -21,7 +21,21 @@ export const LIMITS = {
   records: 100_000,
   recordText: 32_000_000,
   nesting: 32,
+  topLevelKeys: 100,
+  /** In all records together. */
+  fields: 2_000_000,
+  /** Characters outside the records. */
+  outline: 4_000_000,
+  /** Characters in one record, outside its strings. */
+  recordSyntax: 100_000,
 };
+
+export const countsOf = ({ projects, materials, batches, images }: Records): Counts => ({
+  projects: projects.length,
+  materials: materials.length,
+  batches: batches.length,
+  images: images.length,
+});
 
 export const NOT_A_BACKUP = 'This file is not a Wholepack backup.';
 export const PHOTO_TOO_LARGE = `A photo in a backup can be at most ${LIMITS.photoBytes / 2 ** 20} MB, and one is larger.`;

@@ -18,6 +18,11 @@ export class JsonSplitter {
   deepest = 0;
   depth = 0;
   key = '';
+  /** How many keys and string values the top level has had. */
+  topLevelStrings = 0;
+  /** The most characters outside strings that any piece has had. Parsing one costs memory by this. */
+  mostSyntax = 0;
+  private syntax = 0;
   private outline = '';
   private piece = '';
   private values: object[] = [];
@@ -28,6 +33,10 @@ export class JsonSplitter {
   /** How much text is held that has not been parsed yet. */
   get held(): number {
     return this.outline.length + this.piece.length;
+  }
+
+  get outlineLength(): number {
+    return this.outline.length;
   }
 
   push(text: string): Piece[] {
@@ -42,10 +51,21 @@ export class JsonSplitter {
 
     if (this.isInString) marks.lastIndex = this.skipString(text, 0);
 
-    for (let mark; (mark = marks.exec(text));) {
+    for (;;) {
+      const from = marks.lastIndex;
+      const mark = marks.exec(text);
+      this.syntax =
+        this.depth < DEPTH_OF_PIECES
+          ? 0
+          : this.syntax + (mark ? marks.lastIndex : text.length) - from;
+      if (this.syntax > this.mostSyntax) this.mostSyntax = this.syntax;
+      if (!mark) break;
       const at = mark.index;
       if (mark[0] === '"') {
-        if (this.depth === 1) this.keyStart = this.outline.length + at - taken;
+        if (this.depth === 1) {
+          this.keyStart = this.outline.length + at - taken;
+          this.topLevelStrings += 1;
+        }
         marks.lastIndex = this.skipString(text, at + 1);
       } else if (mark[0] === '{' || mark[0] === '[') {
         this.deepest = Math.max(this.deepest, ++this.depth);
@@ -72,7 +92,10 @@ export class JsonSplitter {
     const root: Record<string, unknown> = JSON.parse(this.outline);
     for (const member of Object.values(root)) {
       if (typeof member !== 'object' || member === null) continue;
-      for (const [slot, stub] of Object.entries(member)) {
+      // An iterator, as a long list of plain values would take far more memory as pairs.
+      for (const [slot, stub] of Array.isArray(member)
+        ? member.entries()
+        : Object.entries(member)) {
         if (Array.isArray(stub)) {
           Object.defineProperty(member, slot, { value: this.values[stub[0]] });
         }

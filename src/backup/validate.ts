@@ -1,6 +1,7 @@
 import type * as z from 'zod/mini';
 import { APP_SCHEMA } from '@/db/migrations';
 import { upgrade } from '@/db/migrations/upgrades';
+import type { Crypto } from '@/device/crypto';
 import type { Records } from '@/planning/records';
 import { Refusal } from '@/planning/Refusal';
 import {
@@ -13,11 +14,13 @@ import {
   quoteRecord,
 } from '@/planning/schemas';
 import { describeRecord } from './describe';
+import { digestOf, type Seal } from './digest';
 import { FORMAT_VERSION, NOT_A_BACKUP, type Kind } from './format';
 import { checkReferences } from './references';
 
 export interface Backup {
   exportedAt: string;
+  seal: Seal;
   records: Records;
 }
 
@@ -85,12 +88,18 @@ function checkVersion(version: unknown, newest: number, name: string): number {
   return version;
 }
 
-export function validateBackup(json: Json): Backup {
+export async function validateBackup(json: Json, crypto: Crypto): Promise<Backup> {
   if (json.formatVersion === undefined) throw new Refusal(NOT_A_BACKUP);
   checkVersion(json.formatVersion, FORMAT_VERSION, 'format version');
   const records = recordsIn(json);
   checkReferences(records);
   const exportedAt = instant.safeParse(json.exportedAt).data;
   if (!exportedAt) throw new Refusal('This backup has no valid export date.');
-  return { exportedAt, records };
+  if (json.digest === undefined) return { exportedAt, seal: 'none', records };
+  const digest = await digestOf(json as Record<Kind, object[]>, crypto);
+  return {
+    exportedAt,
+    seal: digest === String(json.digest).toLowerCase() ? 'intact' : 'broken',
+    records,
+  };
 }

@@ -1,20 +1,41 @@
 import { APP_SCHEMA } from '@/db/migrations';
+import type { Crypto } from '@/device/crypto';
 import type { FileWriter } from '@/device/files';
 import { hashIn, type PhotoLibrary } from '@/photos/library';
 import type { PhotoRecord, Records } from '@/planning/records';
+import { Refusal } from '@/planning/Refusal';
+import { digestOf } from './digest';
 import { createRecordMeter, FORMAT_VERSION, KINDS } from './format';
 import { progressReporter, type Job } from './job';
+import { checkReferences } from './references';
+import { recordsIn } from './validate';
 
 const RECORDS_PER_WRITE = 500;
 
-/** Writes a backup, holding one photo at a time. Returns the images left out, as their files are not intact. */
+/** The records as an import would read them, so that no file is written that it would refuse. */
+function readable(stored: Records): Records {
+  try {
+    const records = recordsIn({ ...stored, appSchema: APP_SCHEMA });
+    checkReferences(records);
+    return records;
+  } catch (error) {
+    throw error instanceof Refusal
+      ? new Refusal(`${error.message} Correct or delete it, then export again.`)
+      : error;
+  }
+}
+
+/** Writes a backup, holding one photo at a time. Returns the photos left out, as their files are not intact. */
 export async function writeBackup(
-  records: Records,
+  stored: Records,
   writer: FileWriter,
   library: PhotoLibrary,
+  crypto: Crypto,
   job: Job,
 ): Promise<PhotoRecord[]> {
   const reportProgress = progressReporter(job);
+  await reportProgress(0);
+  const records = readable(stored);
   const textOf = createRecordMeter();
   const exportedAt = new Date().toISOString();
   await writer.write(
@@ -32,6 +53,7 @@ export async function writeBackup(
   }
 
   const leftOut: PhotoRecord[] = [];
+  const images: object[] = [];
   await writer.write('"images":[\n');
   for (const [index, image] of records.images.entries()) {
     await reportProgress(index / records.images.length);
@@ -40,13 +62,14 @@ export async function writeBackup(
       leftOut.push(image);
       continue;
     }
+    const record = { ...image, sha256: hashIn(image.fileName) };
     // Base64 needs no escaping, so the photo is spared a pass through JSON.stringify.
-    const fields = textOf({ ...image, sha256: hashIn(image.fileName) }).slice(0, -1);
-    await writer.write(`${index > leftOut.length ? ',\n' : ''}${fields},"data":"`);
+    await writer.write(`${images.length > 0 ? ',\n' : ''}${textOf(record).slice(0, -1)},"data":"`);
+    images.push(record);
     await writer.write(data);
     await writer.write('"}');
   }
-  await writer.write('\n]}\n');
+  await writer.write(`\n],\n"digest":"${await digestOf({ ...records, images }, crypto)}"}\n`);
   await reportProgress(1);
   return leftOut;
 }

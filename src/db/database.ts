@@ -1,4 +1,5 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { DamagedData, isCorruption } from '@/device/failures';
 import type { SqlConnection } from '@/device/sqlite';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
@@ -26,18 +27,31 @@ export interface Database {
   read<T>(work: (reader: Reader) => Promise<T>): Promise<T>;
   /** Runs the work as one transaction. If it rejects, nothing was written. */
   write<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+  /** Reads every page, to find damage that no query has met yet. */
+  check(): Promise<void>;
+  close(): Promise<void>;
 }
+
+interface Options {
+  newId(): string;
+  /** Whether other files show that there has been data. A database with no schema is then damaged, and not new. */
+  hasHadData(): Promise<boolean>;
+  /** Called once, when work on the open database finds it damaged. All later work is refused. */
+  onDamage(): void;
+}
+
+const asDamage = (error: unknown) => (isCorruption(error) ? new DamagedData() : error);
 
 /** Brings the file up to this release's schema. On a failure it is closed, and nothing in it is lost. */
 export async function openDatabase(
   connection: SqlConnection,
-  newId: () => string,
+  { newId, hasHadData, onDamage }: Options,
 ): Promise<Database> {
   try {
-    await migrate(connection, MIGRATIONS);
+    await migrate(connection, MIGRATIONS, hasHadData);
   } catch (error) {
     await connection.close().catch(() => undefined);
-    throw error;
+    throw asDamage(error);
   }
 
   const db = drizzle(
@@ -53,11 +67,34 @@ export async function openDatabase(
     return result;
   }
 
+  let damage: DamagedData | undefined;
+  const whileSound = <T>(work: () => Promise<T>) =>
+    enqueue(async () => {
+      if (damage) throw damage;
+      return work().catch((error: unknown) => {
+        const failure = asDamage(error);
+        if (failure instanceof DamagedData) {
+          damage = failure;
+          onDamage();
+        }
+        throw failure;
+      });
+    });
+
+  async function check() {
+    const findings = await connection.query('PRAGMA quick_check', []);
+    // One value out of range is a fault of its record, which an export names.
+    if (findings.some(([finding]) => !/^(ok$|CHECK constraint)/.test(String(finding))))
+      throw new DamagedData();
+  }
+
   return {
     newId,
-    read: (work) => enqueue(() => work({ db, queries })),
+    check: () => whileSound(check),
+    close: () => enqueue(connection.close).catch(() => undefined),
+    read: (work) => whileSound(() => work({ db, queries })),
     write: (work) =>
-      enqueue(() =>
+      whileSound(() =>
         inTransaction(connection, () =>
           work({ db, queries, newId, now: new Date().toISOString() }),
         ),

@@ -1,3 +1,4 @@
+import { DamagedData } from '@/device/failures';
 import type { SqlConnection } from '@/device/sqlite';
 import { Refusal } from '@/planning/Refusal';
 import { inTransaction } from './transaction';
@@ -6,9 +7,12 @@ import { inTransaction } from './transaction';
 export async function migrate(
   connection: SqlConnection,
   migrations: readonly string[],
+  hasHadData?: () => Promise<boolean>,
 ): Promise<void> {
   const [row] = await connection.query('PRAGMA user_version', []);
-  let schema = Number(row?.[0]);
+  const found = Number(row?.[0]);
+  let schema = found;
+  if (schema === 0 && (await hasHadData?.())) throw new DamagedData();
   if (schema > migrations.length) {
     throw new Refusal(
       'Your projects were saved by a newer version of Wholepack. Update the app to open them.',
@@ -25,5 +29,7 @@ export async function migrate(
       if (dangling.length > 0) throw new Error(`schema ${schema} would leave broken references`);
     });
   }
-  await connection.exec('PRAGMA foreign_keys = ON');
+  // Schema 1 left deleted records readable. On a full disk they stay until their pages are used again.
+  if (found === 1) await connection.exec('VACUUM').catch(() => undefined);
+  await connection.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
 }

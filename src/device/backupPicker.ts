@@ -4,6 +4,8 @@ export interface PickedFile {
   /** In bytes, where the file's provider tells. */
   size: number | undefined;
   open(): Promise<FileReader>;
+  /** Deletes the copies that were made to read it. The user's own file stays. It never rejects. */
+  discard(): Promise<unknown>;
 }
 
 /** The system's dialogs for moving a backup in and out. `name` is a file in the cache folder. */

@@ -4,11 +4,11 @@ import type { Crypto } from './crypto';
 import type { Files } from './files';
 import type { PageSource } from './pages';
 import type { PhotoSource } from './photos';
-import type { SqlConnection } from './sqlite';
+import type { Databases } from './sqlite';
 
 /** Everything the app needs from what it runs on. The entry point hands one to `<App>`. */
 export interface Device {
-  connectDatabase(): Promise<SqlConnection>;
+  databases: Databases;
   crypto: Crypto;
   files: Files;
   photoSource: PhotoSource;

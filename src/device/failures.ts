@@ -3,6 +3,18 @@ import { Refusal } from '@/planning/Refusal';
 /** How SQLite, Android and iOS each report a full disk. */
 const DISK_FULL = /disk is full|ENOSPC|no space left|enough space|out of space/i;
 
+/** How SQLite reports a file that is not whole. */
+const CORRUPT = /malformed|not a database|unsupported file format|no such table/i;
+
+/** The stored data cannot be trusted. The app shows a screen of its own for this. */
+export class DamagedData extends Refusal {
+  constructor() {
+    super('The data on this device is damaged.');
+  }
+}
+
+export const isCorruption = (error: unknown): boolean => CORRUPT.test(rootMessage(error));
+
 /** The innermost message: outer ones repeat the query, and with it what the user typed. */
 function rootMessage(error: unknown): string {
   if (!(error instanceof Error)) return String(error);

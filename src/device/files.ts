@@ -35,9 +35,8 @@ export interface Folder {
 }
 
 export interface Files {
-  photos: Folder;
-  snapshots: Folder;
-  drafts: Folder;
+  /** A folder among the app's documents. */
+  folder(name: string): Folder;
   /** Backups on their way in or out. The system may empty it. */
   cache: Folder;
   /** In bytes. */

@@ -8,3 +8,13 @@ export interface SqlConnection {
   query(statement: string, params: SqlValue[]): Promise<SqlValue[][]>;
   close(): Promise<void>;
 }
+
+/** The app's SQLite files, by name. */
+export interface Databases {
+  /** Makes the file if there is none. */
+  connect(name: string): Promise<SqlConnection>;
+  /** In bytes, and 0 when there is none. */
+  size(name: string): Promise<number>;
+  /** It must not be open. Does nothing when there is none. */
+  remove(name: string): Promise<void>;
+}

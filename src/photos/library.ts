@@ -9,7 +9,7 @@ export const hashIn = (fileName: string): string => fileName.replace('.jpg', '')
 export interface PhotoLibrary {
   /** Stores a photo and returns its file name. Something must hold that name before the sweep resumes. */
   store(base64: string): Promise<string>;
-  /** The photo as base64, or null when it is missing or lacks the bytes that its name promises. */
+  /** The photo as base64, or null when it is missing, unreadable or lacks the bytes that its name promises. */
   readIntact(fileName: string): Promise<string | null>;
   /** An address for an image view, or null when the file is missing. */
   locate(fileName: string): Promise<string | null>;
@@ -31,9 +31,8 @@ export function createPhotoLibrary(
   const nameByContent = async (name: string) =>
     photoFileName(await crypto.sha256(await folder.readBytes(name)));
 
-  async function isIntact(fileName: string) {
-    return (await folder.size(fileName)) !== null && (await nameByContent(fileName)) === fileName;
-  }
+  const isIntact = async (fileName: string) =>
+    (await nameByContent(fileName).catch(() => null)) === fileName;
 
   async function removeUnheld() {
     if (pauses > 0) return;
@@ -54,7 +53,7 @@ export function createPhotoLibrary(
 
   return {
     readIntact: async (fileName) =>
-      (await isIntact(fileName)) ? folder.readBase64(fileName) : null,
+      (await isIntact(fileName)) ? folder.readBase64(fileName).catch(() => null) : null,
     sweep,
     locate: async (fileName) =>
       (await folder.size(fileName)) === null ? null : folder.uri(fileName),

@@ -11,4 +11,6 @@ export const dayOf = (instant: Date): Day =>
 export const timeOf = (instant: Date): string =>
   `${twoDigits(instant.getHours())}:${twoDigits(instant.getMinutes())}`;
 
+export const isDay = (text: string): boolean => !!new Date(text).toJSON()?.startsWith(`${text}T`);
+
 export const today = (): Day => dayOf(new Date());

@@ -25,10 +25,19 @@ const number = (rule: NumberRule) =>
 const id = z.string().check(z.regex(/^[^\0]+$/), z.maxLength(MAX_LENGTH.id));
 const pixels = z.int().check(z.positive());
 
-/** Always stored in UTC, so that instants sort as text. */
+const FIRST_INSTANT = Date.parse('0000-01-01T00:00:00.000Z');
+const LAST_INSTANT = Date.parse('9999-12-31T23:59:59.999Z');
+
+/** Always stored in UTC and with a year of four digits, so that instants sort as text. */
 export const instant = z.pipe(
-  z.iso.datetime({ offset: true }),
-  z.transform((value) => new Date(value).toISOString()),
+  // A zone can carry a time into a year of more digits, which schema 1 stored as it came.
+  z.union([
+    z.iso.datetime({ offset: true }),
+    z.string().check(z.refine((value) => new Date(value).toJSON() === value)),
+  ]),
+  z.transform((value) =>
+    new Date(Math.min(LAST_INSTANT, Math.max(FIRST_INSTANT, Date.parse(value)))).toISOString(),
+  ),
 );
 
 // Each `…Fields` is what the user enters. The record adds what the app keeps beside it.

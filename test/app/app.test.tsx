@@ -67,7 +67,7 @@ test('ended behind the camera, the app offers the form with its text and the new
   screen.unmount();
 
   device.photoSource.picks = ['taken meanwhile'];
-  render(<App device={device} />);
+  render(<App device={{ ...device }} />);
   for (const name of ['Continue', 'Resume']) await press(name);
   await see('Photos · 1 of 10');
   expect(screen.getByLabelText('Required quantity')).toHaveDisplayValue('4,35');
@@ -83,7 +83,7 @@ test('a photo that the system dropped behind the camera is reported', async () =
   for (const name of ['Add photo', 'Take photo']) await press(name);
   screen.unmount();
 
-  render(<App device={device} />);
+  render(<App device={{ ...device }} />);
   await press('Continue');
   expect(await see('A photo did not come through')).toBeOnTheScreen();
 });

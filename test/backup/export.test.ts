@@ -12,6 +12,16 @@ test('each export has a new, dated name, and leaves nothing in the cache', async
   expect(await device.files.cache.list()).toEqual([]);
 });
 
+test('only an export to a folder counts as the last one, and a restore leaves that time alone', async () => {
+  const { backups, exportText, restore } = await startWithHousehold();
+  const last = async () => (await backups.holdings()).lastExportAt;
+  await backups.exportAll('share', unwatched());
+  expect(await last()).toBeNull();
+  jest.useFakeTimers({ now: new Date('2027-02-01T10:00:00Z'), advanceTimers: true });
+  await restore(await exportText());
+  expect(await last()).toMatch(/^2027-02-01T10:0/);
+});
+
 test('a shared file stays while the other app may be reading it, and then goes', async () => {
   const { backups, device } = await startWithHousehold();
   device.backupPicker.shareGraceMs = 60_000;
@@ -29,7 +39,8 @@ test.each([
   [
     'a failure',
     'I/O error',
-    ({ files }) => (files.photos.readBase64 = () => Promise.reject(new Error('I/O error'))),
+    ({ backupPicker }) =>
+      (backupPicker.saveToFolder = () => Promise.reject(new Error('I/O error'))),
   ],
 ])('%s leaves no file', async (_, error, arrange) => {
   const { backups, device } = await startWithHousehold();

@@ -8,8 +8,8 @@ import { inSchema2 } from '../support/inputs';
 const FORMAT_1 = readFileSync('test/fixtures/format-1.backup.json', 'utf8');
 const backup = JSON.parse(FORMAT_1);
 
-function edited(edit) {
-  const copy = JSON.parse(FORMAT_1);
+function edited(edit, original = FORMAT_1) {
+  const copy = JSON.parse(original);
   edit(copy);
   return JSON.stringify(copy);
 }
@@ -50,6 +50,41 @@ test.each(
   expect(app.photoFiles()).toHaveLength(2);
 });
 
+const FORMAT_2 = readFileSync('test/fixtures/format-2.backup.json', 'utf8');
+
+test('format 2 opens whole', async () => {
+  const app = await startApp();
+  await app.restore(FORMAT_2);
+  expect(await app.records()).toMatchObject(
+    JSON.parse(readFileSync('test/fixtures/schema-2.snapshot.json', 'utf8'), (key, value) =>
+      key === 'appSchema' ? undefined : value,
+    ),
+  );
+});
+
+test.each([
+  ['as it was frozen', 'intact', FORMAT_2],
+  [
+    'with keys reversed and indented',
+    'intact',
+    JSON.stringify(JSON.parse(FORMAT_2), reversedKeys, 2),
+  ],
+  [
+    'with escapes and trailing zeros',
+    'intact',
+    FORMAT_2.replace(/[²+gd]/g, escaped).replace(':99.5,', ':99.50,'),
+  ],
+  ['with an amount changed', 'broken', FORMAT_2.replace('"amountPaid":99.5', '"amountPaid":39.5')],
+  ['with a line removed', 'broken', edited(({ lines }) => lines.shift(), FORMAT_2)],
+  ['without its digest', 'none', edited((b) => delete b.digest, FORMAT_2)],
+  ['of format 1', 'none', FORMAT_1],
+])('a backup %s has the seal %s, and can be restored', async (_, seal, content) => {
+  const { backups } = await startApp();
+  const approve = jest.fn(async () => true);
+  expect(await backups.importFile(fileOf(content), unwatched(), approve)).toBe(true);
+  expect(approve.mock.calls[0][0].seal).toBe(seal);
+});
+
 test('an unknown currency code still opens', async () => {
   const app = await startApp();
   await app.restore(edited(({ projects }) => (projects[0].currencyCode = 'ZZZ')));
@@ -65,12 +100,17 @@ const REFUSED = [
   ['cut off', () => FORMAT_1.slice(0, -2000)],
   ['not valid JSON', () => FORMAT_1.replace('"name"', 'name')],
   ['not valid JSON', () => `${FORMAT_1} and more`],
-  ['nested more than 32', () => `{"extra":${'['.repeat(32)}`],
+  ['unzip it first', () => Buffer.from('504b0304140000000800b7ff', 'hex')],
+  ['more than 100 keys', () => `{${Array.from({ length: 20_000 }, (_, key) => `"${key}":[]`)}}`],
+  ['more than 4,000,000 characters outside', () => `{"a":[${'0,'.repeat(2.1e6)}`],
+  ['punctuation in one record', () => `{"images":[[${'{},'.repeat(1e5)}`],
+  ['more than 2,000,000 fields', () => `{"a":[${`[${'0,'.repeat(40_000)}0],`.repeat(51)}`],
+  ['more than 32 levels', () => `{"extra":${'['.repeat(32)}`],
   ['at most 100,000 records', () => `{"lines":[${'{},'.repeat(100_001)}`],
   ['at most 32,000,000 characters', () => `{"lines":[${`{"a":"${'x'.repeat(1e6)}"},`.repeat(32)}`],
-  ['at most 32,000,000 characters', () => `{"extra":"${'x'.repeat(32.1e6)}`],
+  ['at most 32,000,000 characters', () => `{"lines":[{"note":"${'x'.repeat(32.1e6)}`],
   ...[
-    ['newer version of Wholepack', (b) => (b.formatVersion = 2)],
+    ['newer version of Wholepack', (b) => (b.formatVersion = 3)],
     ['newer version of Wholepack', (b) => (b.appSchema = 99)],
     ['unknown format version', (b) => (b.formatVersion = 0)],
     ['no valid export date', (b) => delete b.exportedAt],
@@ -160,12 +200,13 @@ test.each(REFUSED)('refused, with nothing changed: %s', async (reason, content) 
   expect(await state()).toEqual(before);
 });
 
-test('a file larger than the free space is refused unopened', async () => {
+test('a file is refused unopened without room for its copy and its photos, and the picker’s copy goes', async () => {
   const { backups, device } = await startApp();
-  device.files.freeSpace = async () => 999;
-  const file = { size: 1000, open: jest.fn() };
+  device.files.freeSpace = async () => 1749;
+  const file = { size: 1000, open: jest.fn(), discard: jest.fn() };
   await expect(backups.importFile(file, unwatched(), jest.fn())).rejects.toThrow(/free space/);
   expect(file.open).not.toHaveBeenCalled();
+  expect(file.discard).toHaveBeenCalled();
 });
 
 test('the preview counts both sides, and declining it leaves nothing', async () => {
@@ -176,7 +217,13 @@ test('the preview counts both sides, and declining it leaves nothing', async () 
   expect(decline).toHaveBeenCalledWith({
     exportedAt: '2027-01-06T18:30:00.000Z',
     incoming: { projects: 4, materials: 18, batches: 4, images: 2 },
-    present: { counts: { projects: 1, materials: 1, batches: 0, images: 0 }, restoredAt: null },
+    present: {
+      counts: { projects: 1, materials: 1, batches: 0, images: 0 },
+      previous: null,
+      lastExportAt: null,
+      bytesKeptAside: null,
+    },
+    seal: 'none',
   });
   expect([await records(), photoFiles()]).toEqual([before, []]);
 });

@@ -49,17 +49,17 @@ test('recovery survives a schema upgrade', async () => {
   });
 });
 
-test('a snapshot of schema 1 opens whole', async () => {
+test.each([1, 2])('a snapshot of schema %d opens whole', async (schema) => {
   const {
     device: { files },
     recover,
     records,
-  } = await startWithHousehold();
+  } = await startWithHousehold(schema);
   const expected = await records();
   const [name] = await files.snapshots.list();
   await files.snapshots.write(
     name,
-    readFileSync('test/fixtures/schema-1.snapshot.json', 'utf8'),
+    readFileSync(`test/fixtures/schema-${schema}.snapshot.json`, 'utf8'),
     'utf8',
   );
   await recover();

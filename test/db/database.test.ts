@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { migrate } from '@/db/migrate';
 import { APP_SCHEMA, MIGRATIONS } from '@/db/migrations';
-import { explain } from '@/device/failures';
+import { DamagedData, explain } from '@/device/failures';
 import { fakeDevice } from '../fakes/device';
 import { memorySqlite } from '../fakes/sqlite';
 import { startApp, startWithBathroom, startWithHousehold } from '../support/app';
-import { aPurchase, aLine, aMaterial } from '../support/inputs';
+import { aLine, aMaterial, aPurchase } from '../support/inputs';
 
 const schemaOf = async (sqlite) => (await sqlite.query('PRAGMA user_version'))[0][0];
 
@@ -49,10 +49,10 @@ test('overlapping writes all land, and a failing one takes none with it', async 
   ).toEqual(['Tile adhesive', ...names].map((name, order) => [name, order]));
 });
 
-test('a database of schema 1 opens whole', async () => {
-  const sqlite = await memorySqlite(readFileSync('test/fixtures/schema-1.sqlite'));
+test.each([1, 2])('a database of schema %d opens whole', async (schema) => {
+  const sqlite = await memorySqlite(readFileSync(`test/fixtures/schema-${schema}.sqlite`));
   const app = await startApp(await fakeDevice({ sqlite }));
-  expect(await app.records()).toEqual(await (await startWithHousehold()).records());
+  expect(await app.records()).toEqual(await (await startWithHousehold(schema)).records());
   expect(await schemaOf(sqlite)).toBe(APP_SCHEMA);
 });
 
@@ -67,7 +67,7 @@ test('a newer database is refused and left as it is', async () => {
 test('a file that is no database is not wiped', async () => {
   const sqlite = await memorySqlite(new Uint8Array(4096).fill(7));
   const [exec, query] = [jest.spyOn(sqlite, 'exec'), jest.spyOn(sqlite, 'query')];
-  await expect(startApp(await fakeDevice({ sqlite }))).rejects.toThrow(/not a database/);
+  await expect(startApp(await fakeDevice({ sqlite }))).rejects.toThrow(DamagedData);
   expect([...exec.mock.calls, ...query.mock.calls]).toEqual([['PRAGMA user_version', []]]);
 });
 

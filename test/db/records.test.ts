@@ -13,7 +13,7 @@ const records = {
 };
 
 async function withHousehold() {
-  const database = await openDatabase(await memorySqlite(), nodeCrypto.newId);
+  const database = await openDatabase(await memorySqlite(), nodeCrypto);
   await database.write((tx) => insertRecords(tx, records));
   return database;
 }

@@ -46,7 +46,7 @@ describe.each([
 });
 
 test('photos still open after the documents folder has moved', async () => {
-  const library = createPhotoLibrary(expoFiles.photos, expoCrypto, async () => []);
+  const library = createPhotoLibrary(expoFiles.folder('photos'), expoCrypto, async () => []);
   const name = await library.store(btoa('abc'));
   expect(name).toBe('ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad.jpg');
 

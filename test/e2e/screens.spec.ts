@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import household from '../../dev/sample/household.backup.json';
+import { damageDatabase } from './support/damage';
 import { expect, test } from './support/test';
 
 /** The household with the longest names and the largest amounts that the app takes. */
@@ -173,5 +174,11 @@ for (const { name, width, colorScheme = 'light', textSize = 100, backup = househ
       for (const step of taps) await (step instanceof Function ? step(app) : app.tap(step));
       await inspect(screen);
     }
+
+    await damageDatabase(page);
+    await page.goto('/');
+    await app.tap('Continue');
+    await app.button(/^Try again/).waitFor();
+    await inspect('damaged data');
   });
 }

@@ -5,6 +5,7 @@ export function fileOf(content) {
   const bytes = Buffer.from(content);
   return {
     size: bytes.length,
+    discard: async () => {},
     open: () => memoryFolder(new Map([['file', bytes]])).openReader('file'),
   };
 }

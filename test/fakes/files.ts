@@ -41,10 +41,15 @@ export function memoryFolder(contents = new Map()) {
   };
 }
 
-export const memoryFiles = () => ({
-  photos: memoryFolder(),
-  snapshots: memoryFolder(),
-  drafts: memoryFolder(),
-  cache: memoryFolder(),
-  freeSpace: async () => Number.MAX_SAFE_INTEGER,
-});
+/** `folders` maps each name to its folder. Those of the first data set are at hand by name too. */
+export function memoryFiles(folders = new Map()) {
+  const folder = (name) => folders.get(name) ?? folders.set(name, memoryFolder()).get(name);
+  return {
+    folders,
+    folder,
+    ...Object.fromEntries(
+      ['photos', 'snapshots', 'drafts', 'cache'].map((name) => [name, folder(name)]),
+    ),
+    freeSpace: async () => Number.MAX_SAFE_INTEGER,
+  };
+}

@@ -11,8 +11,13 @@ export async function memorySqlite(file?) {
     close: async () => {},
     /** The bytes of the file as a kill would leave them: an open transaction is lost. */
     file() {
-      database.exec('SAVEPOINT ending; ROLLBACK');
-      return database.export();
+      try {
+        database.exec('SAVEPOINT ending; ROLLBACK');
+        return database.export();
+      } catch {
+        // What SQLite cannot open, it has not changed.
+        return file;
+      }
     },
   };
 }

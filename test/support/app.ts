@@ -1,7 +1,8 @@
+import { readFileSync } from 'node:fs';
+import { dataSetInUse } from '@/backup/dataSets';
 import { openDatabase } from '@/db/database';
 import { readRecords } from '@/db/services/records';
 import { startRuntime } from '@/store/runtime';
-import household from '../fixtures/format-1.backup.json';
 import { fileOf } from '../fakes/backupPicker';
 import { fakeDevice } from '../fakes/device';
 import { aMaterial, aProject, aQuote } from './inputs';
@@ -19,7 +20,7 @@ export const ownerOf = ({ id, projectId }, ownerType = 'material') => ({
 export async function startApp(device?) {
   device ??= await fakeDevice();
   const runtime = await startRuntime(device);
-  const inspector = await openDatabase(device.sqlite, device.crypto.newId);
+  const inspector = await openDatabase(await (await dataSetInUse(device)).connect(), device.crypto);
   return {
     ...runtime,
     plan: (id) => runtime.store.getState().plans.get(id),
@@ -40,9 +41,10 @@ export async function startApp(device?) {
   };
 }
 
-export async function startWithHousehold() {
+/** The frozen backup of this format, restored. */
+export async function startWithHousehold(format = 1) {
   const app = await startApp();
-  await app.restore(JSON.stringify(household));
+  await app.restore(readFileSync(`test/fixtures/format-${format}.backup.json`));
   return app;
 }
 

@@ -16,7 +16,8 @@ const COLUMNS = 'ml-auto w-text-lg max-w-full flex-row';
 const CELL = 'flex-1 text-right';
 
 interface CountsTableProps {
-  present: Counts;
+  /** Left out where this device's data cannot be read. */
+  present?: Counts;
   incoming: Counts;
   /** The heading over the incoming counts. */
   source: string;
@@ -27,7 +28,7 @@ export function CountsTable({ present, incoming, source }: CountsTableProps) {
     <View>
       <Rows>
         <View aria-hidden className={`py-2 ${COLUMNS}`}>
-          <Caption className={CELL}>This device</Caption>
+          {present && <Caption className={CELL}>This device</Caption>}
           <Caption weight="semibold" color="ink" className={CELL}>
             {source}
           </Caption>
@@ -37,14 +38,16 @@ export function CountsTable({ present, incoming, source }: CountsTableProps) {
             key={kind}
             accessible
             role="group"
-            aria-label={`${label}: this device ${present[kind]}, ${source.toLowerCase()} ${incoming[kind]}`}
+            aria-label={`${label}: ${present ? `this device ${present[kind]}, ` : ''}${source.toLowerCase()} ${incoming[kind]}`}
             className="py-2.5"
           >
             <Text>{label}</Text>
             <View className={COLUMNS}>
-              <Text color="muted" className={CELL}>
-                {formatExact(present[kind])}
-              </Text>
+              {present && (
+                <Text color="muted" className={CELL}>
+                  {formatExact(present[kind])}
+                </Text>
+              )}
               <Text weight="bold" className={CELL}>
                 {formatExact(incoming[kind])}
               </Text>

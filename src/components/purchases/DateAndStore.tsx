@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { today, type Day } from '@/planning/days';
+import { isDay, today, type Day } from '@/planning/days';
 import type { PurchaseValues } from '@/planning/input/purchaseForm';
 import { formatShortDay } from '@/planning/wording/dates';
 import { Chip, ChipRow } from '../ui/Chip';
@@ -17,11 +17,14 @@ interface DateAndStoreProps {
 
 export function DateAndStore({ form, stores }: DateAndStoreProps) {
   const day = useWatch({ control: form.control, name: 'date' });
-  const label = (day === today() ? 'Today, ' : '') + formatShortDay(day);
+  // Damage to the database can leave a date that is none.
+  const label = isDay(day)
+    ? (day === today() ? 'Today, ' : '') + formatShortDay(day)
+    : 'Choose a date';
 
   async function handlePickDay() {
     const picked = await ask<Day>('Choose the date', (answer) => (
-      <DayPicker day={day} onPick={answer} />
+      <DayPicker day={isDay(day) ? day : today()} onPick={answer} />
     ));
     if (picked) form.setValue('date', picked, AS_TYPED);
   }

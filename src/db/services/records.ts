@@ -41,7 +41,11 @@ export async function readRecords({ db }: Reader): Promise<Records> {
 
 export async function replaceRecords(tx: Transaction, records: Records): Promise<void> {
   await tx.db.delete(projects);
-  await insertRecords(tx, records);
+  // A snapshot goes back as it was taken, even with a value that damage has put out of range.
+  await tx.db.run(sql`PRAGMA ignore_check_constraints = ON`);
+  await insertRecords(tx, records).finally(() =>
+    tx.db.run(sql`PRAGMA ignore_check_constraints = OFF`),
+  );
 }
 
 export async function countRecords({ db }: Reader): Promise<Counts> {

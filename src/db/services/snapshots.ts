@@ -17,3 +17,7 @@ export async function replaceSnapshot(
     .insert(snapshots)
     .values({ id: newId(), createdAt: now, reason: 'pre-restore', filePath });
 }
+
+export async function forgetSnapshot({ db }: Transaction): Promise<void> {
+  await db.delete(snapshots);
+}

@@ -45,6 +45,14 @@ export const expoBackupPicker: BackupPicker = {
         await new File(picked.uri).copy(fileInCache(INCOMING), { overwrite: true });
         return expoFiles.cache.openReader(INCOMING);
       },
+      discard() {
+        // iOS's picker hands over a copy of its own. Android's gives the user's file itself.
+        const copies = [
+          fileInCache(INCOMING),
+          ...(Platform.OS === 'ios' ? [new File(picked.uri)] : []),
+        ];
+        return Promise.allSettled(copies.map(async (copy) => copy.delete()));
+      },
     };
   },
 

@@ -64,9 +64,7 @@ function folder(directory: () => Directory): Folder {
 }
 
 export const expoFiles: Files = {
-  photos: folder(() => new Directory(Paths.document, 'photos')),
-  snapshots: folder(() => new Directory(Paths.document, 'snapshots')),
-  drafts: folder(() => new Directory(Paths.document, 'drafts')),
+  folder: (name) => folder(() => new Directory(Paths.document, name)),
   cache: folder(cacheDirectory),
   freeSpace: async () => Paths.availableDiskSpace,
 };

@@ -3,14 +3,14 @@ import { BackHandler, Share } from 'react-native';
 import type { Device } from '../device';
 import { expoBackupPicker } from './backupPicker';
 import { expoCrypto } from './crypto';
+import { expoDatabases } from './databases';
 import { expoFiles, expoTemporaryFiles } from './files';
 import { expoPages } from './pages';
 import { createExpoPhotoSource } from './photos';
 import { regionCurrency, regionDecimalMark } from './region';
-import { connectExpoSqlite } from './sqlite';
 
 export const expoDevice: Device = {
-  connectDatabase: connectExpoSqlite,
+  databases: expoDatabases,
   crypto: expoCrypto,
   files: expoFiles,
   photoSource: createExpoPhotoSource(expoTemporaryFiles),

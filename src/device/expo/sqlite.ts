@@ -4,13 +4,17 @@ import type { SqlConnection, SqlValue } from '../sqlite';
 /** Statements with more parameters are bulk inserts, whose text seldom comes again. */
 const MOST_PARAMS_TO_KEEP = 16;
 
-export async function connectExpoSqlite(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync('wholepack.db');
+export async function connectExpoSqlite(name: string): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(name);
   // Each call crosses to native code, and a kept statement needs half as many.
   const kept = new Map<string, SQLiteStatement>();
   return {
     exec: (script) => database.execAsync(script),
-    close: () => database.closeAsync(),
+    async close() {
+      await Promise.allSettled([...kept.values()].map((statement) => statement.finalizeAsync()));
+      kept.clear();
+      await database.closeAsync();
+    },
     async query(source, params) {
       const idle = kept.get(source);
       kept.delete(source);

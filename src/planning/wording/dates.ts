@@ -1,4 +1,4 @@
-import { dayOf, timeOf, today, type Day } from '../days';
+import { dayOf, isDay, timeOf, today, type Day } from '../days';
 
 export const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
@@ -9,7 +9,7 @@ const withYear = (day: Day) => `${dayAndMonth(day)} ${yearOf(day)}`;
 
 /** Tue 5 Jan 2027. */
 export const formatDay = (day: Day): string =>
-  `${WEEKDAYS[new Date(day).getUTCDay()]} ${withYear(day)}`;
+  isDay(day) ? `${WEEKDAYS[new Date(day).getUTCDay()]} ${withYear(day)}` : 'No valid date';
 
 /** 5 Jan, with the year when it is not this one. */
 export const formatShortDay = (day: Day): string =>

@@ -1,4 +1,4 @@
-import { decimal, type Decimal, type Numeric } from '../decimal';
+import { decimal, divide, type Decimal, type Numeric } from '../decimal';
 import type { UnitPrice } from '../unitPrice';
 
 /** Keeps a number and its unit on one line. */
@@ -40,6 +40,12 @@ export const plural = (count: number, noun: string): string => (count === 1 ? no
 /** 1 pack, 1,200 packs. */
 export const formatCount = (count: number, noun: string): string =>
   withUnit(formatExact(count), plural(count, noun));
+
+/** 36 kB, 12.4 MB. */
+export const formatBytes = (bytes: number): string =>
+  bytes < 1e6
+    ? withUnit(formatExact(divide(bytes, 1e3, 0, 'up')), 'kB')
+    : withUnit(formatExact(divide(bytes, 1e6, 1, 'nearest')), 'MB');
 
 const symbols = new Map<string, string>();
 

@@ -2,20 +2,28 @@ import type { Decimal } from '../decimal';
 import { storeKey } from '../listToBuy';
 import type { MaterialFigures, Switch } from '../materialFigures';
 import type { Pack } from '../packs';
-import type { Material, MaterialEntry, Quote } from '../records';
+import type { Counts, Material, MaterialEntry, Quote } from '../records';
 import { formatCount, formatExact, formatMoney, formatQuantity } from './format';
 
 /** A, B and C. */
 export const listed = (items: readonly string[]): string =>
   [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
 
+/** 2 quotes and 1 photo. What there is none of is left out. */
+const listCounts = (counts: Record<string, number>) =>
+  listed(
+    Object.entries(counts).flatMap(([noun, count]) => (count > 0 ? formatCount(count, noun) : [])),
+  );
+
 /** Says what goes with a deleted record, given how many of each thing it holds. */
 export function alsoDeletes(counts: Record<string, number>): string {
-  const held = Object.entries(counts).flatMap(([noun, count]) =>
-    count > 0 ? formatCount(count, noun) : [],
-  );
-  return held.length > 0 ? `This also deletes its ${listed(held)}.` : 'Nothing else goes with it.';
+  const held = listCounts(counts);
+  return held ? `This also deletes its ${held}.` : 'Nothing else goes with it.';
 }
+
+export const describeCounts = ({ projects, materials, batches, images }: Counts): string =>
+  listCounts({ project: projects, material: materials, purchase: batches, photo: images }) ||
+  'no projects';
 
 /** €4.20 more, €4.20 less. */
 export const moreOrLess = (difference: Decimal, currency: string): string =>

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Holdings } from '@/backup/backups';
+import type { PreviousData } from '@/backup/snapshot';
 import { RowsCard } from '@/components/ui/Card';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -9,24 +10,36 @@ import { Spread } from '@/components/ui/Spread';
 import { Stat } from '@/components/ui/Stat';
 import { Caption } from '@/components/ui/Text';
 import type { ScreenProps } from '@/navigation/routes';
-import { dayOf } from '@/planning/days';
 import type { Counts } from '@/planning/records';
-import { formatShortDay } from '@/planning/wording/dates';
-import { formatCount, formatExact } from '@/planning/wording/format';
+import { formatInstant } from '@/planning/wording/dates';
+import { formatBytes, formatCount, formatExact } from '@/planning/wording/format';
+import { describeCounts } from '@/planning/wording/phrases';
 import { useProjects, useRuntime } from '@/store/hooks';
 import { attempt } from '../failures/attempt';
 import { backupCommands } from './backupCommands';
 
+function describeLastExport(holdings: Holdings | undefined): string {
+  if (!holdings) return '…';
+  return holdings.lastExportAt
+    ? `Last exported ${formatInstant(holdings.lastExportAt)}`
+    : 'No export yet from this device';
+}
+
+const describePrevious = ({ setAsideAt, counts }: PreviousData) =>
+  `Set aside ${formatInstant(setAsideAt)}${counts ? `, with ${describeCounts(counts)}` : ''}`;
+
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const runtime = useRuntime();
-  const { exportTo, importFile, recover } = backupCommands(runtime);
+  const { exportTo, importFile, recover, deleteDamaged } = backupCommands(runtime);
 
-  // Counted again whenever a restore has replaced the projects.
   const projects = useProjects();
   const [holdings, setHoldings] = useState<Holdings>();
+  const [commandsDone, setCommandsDone] = useState(0);
   useEffect(() => {
     void attempt('Could not count your data', () => runtime.backups.holdings().then(setHoldings));
-  }, [runtime, projects]);
+  }, [runtime, commandsDone]);
+  const thenRecount = (command: () => Promise<void>) => () =>
+    command().then(() => setCommandsDone((done) => done + 1));
   const count = (kind: keyof Counts) => (holdings ? formatExact(holdings.counts[kind]) : '…');
 
   return (
@@ -44,8 +57,8 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
           <ListRow
             icon="download-outline"
             title="Export backup"
-            detail="One file, photos included"
-            onPress={() => exportTo('folder')}
+            detail={describeLastExport(holdings)}
+            onPress={thenRecount(() => exportTo('folder'))}
           />
           <ListRow
             icon="share-outline"
@@ -57,22 +70,33 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
             icon="folder-open-outline"
             title="Import backup"
             detail="Checked and previewed first"
-            onPress={importFile}
+            onPress={thenRecount(importFile)}
           />
         </RowsCard>
-        {!!holdings?.restoredAt && (
+        {holdings?.previous && (
           <RowsCard>
             <ListRow
               icon="arrow-undo-outline"
               title="Recover previous data"
-              detail={`From before the restore on ${formatShortDay(dayOf(new Date(holdings.restoredAt)))}`}
-              onPress={recover}
+              detail={describePrevious(holdings.previous)}
+              onPress={thenRecount(recover)}
+            />
+          </RowsCard>
+        )}
+        {typeof holdings?.bytesKeptAside === 'number' && (
+          <RowsCard>
+            <ListRow
+              icon="trash-outline"
+              tone="danger"
+              title="Delete damaged data"
+              detail={`${formatBytes(holdings.bytesKeptAside)} is set aside on this device`}
+              onPress={thenRecount(deleteDamaged)}
             />
           </RowsCard>
         )}
         <Caption className="px-4 pt-2 text-center">
-          This phone holds your only copy. Export to a folder such as Documents, and keep the file
-          private: it is not encrypted.
+          This phone holds your only copy. A backup is one file, photos included. Export it to a
+          folder such as Documents, and keep it private: it is not encrypted.
         </Caption>
       </ScreenBody>
     </Screen>

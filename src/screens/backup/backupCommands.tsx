@@ -1,13 +1,16 @@
 import type { Approve } from '@/backup/backups';
+import { deleteKeptAside } from '@/backup/dataSets';
 import type { Destination, Exported } from '@/backup/exporter';
 import { Cancelled, type Job } from '@/backup/job';
 import { Notice } from '@/components/ui/Notice';
 import { inform } from '@/components/ui/sheet/dialogs';
 import { hideProgress, showBusy, showProgress } from '@/components/ui/sheet/progress';
 import { showToast } from '@/components/ui/toast';
+import type { PickedFile } from '@/device/backupPicker';
+import type { Device } from '@/device/device';
 import { formatCount } from '@/planning/wording/format';
 import type { Runtime } from '@/store/runtime';
-import { attempt } from '../failures/attempt';
+import { attempt, attemptDelete } from '../failures/attempt';
 import { confirmRecover, confirmReplace, previewImport } from './restoreQuestions';
 
 /** Runs long work under a progress sheet that has a Cancel button. */
@@ -55,18 +58,41 @@ const runExport = (destination: Destination, send: (job: Job) => Promise<Exporte
     ),
   );
 
-/** The Backup screen's four commands, each with its sheets from start to end. */
+/** Has the user pick a file, and restores it under a progress sheet. */
+export const importPicked = (
+  device: Device,
+  restore: (file: PickedFile, job: Job) => Promise<boolean>,
+  onRestored?: () => void,
+) =>
+  attempt('Not restored. Your data is unchanged', async () => {
+    const file = await device.backupPicker.pickFile();
+    if (!file) return;
+    await asJob('Checking the backup', 'Import cancelled', async (job) => {
+      if (!(await restore(file, job))) return;
+      showToast('Backup restored');
+      onRestored?.();
+    });
+  });
+
+export const thenRestoring =
+  (approve: Approve): Approve =>
+  async (preview) => {
+    const isApproved = await approve(preview);
+    if (isApproved) showBusy('Restoring the backup');
+    return isApproved;
+  };
+
+/** The Backup screen's commands, each with its sheets from start to end. */
 export function backupCommands({ backups, device }: Runtime) {
-  const approveImport: Approve = async (preview) => {
+  const approveImport = thenRestoring(async (preview) => {
     if (!(await previewImport(preview))) return false;
     let answer = await confirmReplace(preview);
     while (answer === 'export previous') {
       await runExport('folder', backups.exportPrevious);
       answer = await confirmReplace(preview);
     }
-    if (answer) showBusy('Restoring the backup');
     return answer !== null;
-  };
+  });
 
   const approveRecovery: Approve = async (preview) => {
     const isApproved = await confirmRecover(preview);
@@ -79,12 +105,15 @@ export function backupCommands({ backups, device }: Runtime) {
       runExport(destination, (job) => backups.exportAll(destination, job)),
 
     importFile: () =>
-      attempt('Not restored. Your data is unchanged', async () => {
-        const file = await device.backupPicker.pickFile();
-        if (!file) return;
-        await asJob('Checking the backup', 'Import cancelled', async (job) => {
-          if (await backups.importFile(file, job, approveImport)) showToast('Backup restored');
-        });
+      importPicked(device, (file, job) => backups.importFile(file, job, approveImport)),
+
+    deleteDamaged: () =>
+      attemptDelete({
+        noun: 'Damaged data',
+        name: 'the damaged data',
+        effect:
+          'The damaged file and the photos set aside with it go. Your present projects are not touched.',
+        remove: () => deleteKeptAside(device),
       }),
 
     recover: () =>

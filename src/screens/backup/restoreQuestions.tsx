@@ -1,30 +1,70 @@
 import type { Preview } from '@/backup/backups';
+import type { Seal } from '@/backup/digest';
 import { CountsTable } from '@/components/backup/CountsTable';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { confirm } from '@/components/ui/sheet/dialogs';
-import { SheetBody } from '@/components/ui/sheet/SheetBody';
+import { SheetBody, type SheetBodyProps } from '@/components/ui/sheet/SheetBody';
 import { ask } from '@/components/ui/sheet/sheetStore';
+import type { Counts } from '@/planning/records';
 import { formatInstant } from '@/planning/wording/dates';
+import { describeCounts } from '@/planning/wording/phrases';
 
-export const previewImport = ({ exportedAt, incoming, present }: Preview) =>
+const SEALS = {
+  intact: { title: 'This backup is intact', icon: 'shield-checkmark' },
+  none: {
+    title: 'This backup can be restored',
+    text: 'It has no digest, so a change to its figures after export would not show.',
+    icon: 'document-text-outline',
+    tone: 'info',
+  },
+  broken: {
+    title: 'This backup was changed after export',
+    text: 'Its records are not as they were exported. If it is your only copy, restore it and check the figures.',
+    icon: 'warning-outline',
+    tone: 'warning',
+  },
+} satisfies Record<Seal, SheetBodyProps>;
+
+const showPreview = ({ exportedAt, seal, incoming }: Preview, effect: string, present?: Counts) =>
   confirm({
-    title: 'This backup is intact',
+    ...SEALS[seal],
     subtitle: `Exported ${formatInstant(exportedAt)}`,
-    icon: 'shield-checkmark',
     action: 'Replace local data',
     children: (
       <>
-        <CountsTable present={present.counts} incoming={incoming} source="Backup" />
-        <Notice
-          tone="warning"
-          text="Everything on this device is replaced. You can bring it back with Recover previous data."
-        />
+        <CountsTable present={present} incoming={incoming} source="Backup" />
+        <Notice tone="warning" text={effect} />
       </>
     ),
   });
 
-export function confirmReplace({ present: { restoredAt } }: Preview) {
+export const previewImport = (preview: Preview) =>
+  showPreview(
+    preview,
+    'Everything on this device is replaced. You can bring it back with Recover previous data.',
+    preview.present.counts,
+  );
+
+export const previewRescue = (preview: Preview) =>
+  showPreview(
+    preview,
+    'The backup takes the place of the damaged data, which is set aside with its photos.',
+  );
+
+export const confirmFreshStart = () =>
+  confirm({
+    title: 'Start with no projects?',
+    text: 'The damaged data is set aside with its photos. You can still restore a backup later.',
+    icon: 'warning-outline',
+    tone: 'warning',
+    action: 'Start afresh',
+  });
+
+export function confirmReplace({ present: { previous } }: Preview) {
+  const atStake = previous?.counts?.projects
+    ? `the data set aside on ${formatInstant(previous.setAsideAt)}, with ${describeCounts(previous.counts)},`
+    : null;
   const title = 'Replace everything on this device?';
   return ask<'replace' | 'export previous'>(title, (answer, dismiss) => (
     <SheetBody
@@ -33,14 +73,14 @@ export function confirmReplace({ present: { restoredAt } }: Preview) {
       icon="warning-outline"
       tone="danger"
     >
-      {restoredAt !== null && (
+      {atStake !== null && (
         <Notice
           tone="warning"
-          text={`Only one earlier state is kept. The data set aside on ${formatInstant(restoredAt)} can then no longer be recovered.`}
+          text={`Only one earlier state is kept, so ${atStake} can then no longer be recovered.`}
         />
       )}
       <Button label="Replace" variant="danger" onPress={() => answer('replace')} />
-      {restoredAt !== null && (
+      {atStake !== null && (
         <Button
           label="Export that data first"
           icon="download-outline"

@@ -1,12 +1,13 @@
 import { confirm, inform } from '@/components/ui/sheet/dialogs';
 import { showToast } from '@/components/ui/toast';
-import { explain } from '@/device/failures';
+import { DamagedData, explain } from '@/device/failures';
 
 /** Runs what a tap asked for. If it fails, a sheet with this title says why. */
 export async function attempt(title: string, work: () => Promise<unknown>): Promise<void> {
   try {
     await work();
   } catch (error) {
+    if (error instanceof DamagedData) return;
     await inform({ title, text: explain(error), icon: 'alert-circle-outline', tone: 'danger' });
   }
 }
