@@ -46,5 +46,6 @@ export const browserDevice: Device = {
     showToast('Copied. A phone opens its share sheet here');
   },
   playHaptic: () => undefined,
+  moveFocusTo: (view) => view instanceof HTMLElement && view.focus({ preventScroll: true }),
   onBackKey: onEscapeKey,
 };

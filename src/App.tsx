@@ -38,10 +38,6 @@ interface StageProps extends AppProps {
 }
 
 function Stage({ device, startup }: StageProps) {
-  const [hasContinued, setHasContinued] = useState(false);
-  if (!hasContinued) {
-    return <WelcomeScreen pages={device.pages} onContinue={() => setHasContinued(true)} />;
-  }
   if (startup.status === 'starting') {
     return (
       <View className="flex-1 justify-center">
@@ -69,6 +65,7 @@ function Stage({ device, startup }: StageProps) {
 
 export function App({ device }: AppProps) {
   const startup = useStartup(device);
+  const [hasContinued, setHasContinued] = useState(false);
   const hasFonts = useAppFonts();
   useEffect(() => {
     if (hasFonts) hideSplash();
@@ -80,9 +77,14 @@ export function App({ device }: AppProps) {
         <StatusBar style="auto" />
         <View className="flex-1 overflow-hidden bg-page">
           <ToastHost>
-            <SheetHost onBackKey={device.onBackKey}>
+            <SheetHost device={device}>
               <ErrorBoundary FallbackComponent={Crashed} onError={clearSheets}>
-                {hasFonts && <Stage device={device} startup={startup} />}
+                {hasFonts &&
+                  (hasContinued ? (
+                    <Stage device={device} startup={startup} />
+                  ) : (
+                    <WelcomeScreen pages={device.pages} onContinue={() => setHasContinued(true)} />
+                  ))}
               </ErrorBoundary>
             </SheetHost>
           </ToastHost>

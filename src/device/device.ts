@@ -1,3 +1,4 @@
+import type { View } from 'react-native';
 import type { DecimalMark } from '@/planning/input/fieldRules';
 import type { BackupPicker } from './backupPicker';
 import type { Crypto } from './crypto';
@@ -21,6 +22,8 @@ export interface Device {
   shareText(text: string): Promise<unknown>;
   /** A light haptic, for a selection or a tick. */
   playHaptic(): void;
+  /** Takes a screen reader, or a keyboard, to this view. */
+  moveFocusTo(view: View): void;
   /** Takes over the system's back key. Returns the function that gives it back. */
   onBackKey(handler: () => void): () => void;
 }

@@ -47,6 +47,17 @@ describe('the native projects that Expo generates', () => {
     expect(manifest).toContain('android:allowBackup="false"');
   });
 
+  test('iOS starts through a scene, and both phones stay upright', () => {
+    const plist = generated('ios/Wholepack/Info.plist');
+    expect(plist).toMatch(/UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+    expect(/UISupportedInterfaceOrientations<\/key>[^]*?<\/array>/.exec(plist)[0]).not.toContain(
+      'Landscape',
+    );
+    expect(generated('android/app/src/main/AndroidManifest.xml')).toContain(
+      'screenOrientation="portrait"',
+    );
+  });
+
   test('iOS asks only for the camera and the library, and its documents are left out of iCloud', () => {
     const reasons = [
       ...generated('ios/Wholepack/Info.plist').matchAll(

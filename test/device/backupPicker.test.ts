@@ -45,6 +45,44 @@ test.each([
   expect(contents()).toEqual({ 'other.json': 'theirs' });
 });
 
+test.each(['home:backup.json', '1A2B-3C4D:backup.json', 'doc=17'])(
+  'a copy listed as %s, whose size comes late, is saved',
+  async (name) => {
+    jest.spyOn(File.prototype, 'copy').mockImplementation(async () => {
+      new File(chosen, name).create();
+      setTimeout(() => new File(chosen, name).write('whole'), 50);
+    });
+    expect(await picker.saveToFolder('backup.json')).toBe('saved');
+  },
+);
+
+test('a copy whose size never comes is not deleted', async () => {
+  jest.useFakeTimers();
+  jest
+    .spyOn(File.prototype, 'copy')
+    .mockImplementation(async () => new File(chosen, 'backup.json').create());
+  const outcome = picker.saveToFolder('backup.json').catch(({ message }) => message);
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+  expect([await outcome, contents()['backup.json']]).toEqual([
+    expect.stringContaining('not confirmed'),
+    '',
+  ]);
+});
+
+test('an import that was copied as no bytes says what to do, and iOS’s copies are deleted', async () => {
+  const picked = new File(chosen, 'streamed.json');
+  picked.create();
+  getDocumentAsync.mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ uri: picked.uri, size: 900 }],
+  });
+  const file = await picker.pickFile();
+  await expect(file.open()).rejects.toThrow('save it to this phone first');
+  await file.discard();
+  expect([picked.exists, await expoFiles.cache.list()]).toEqual([false, ['backup.json']]);
+});
+
 test('a file of any type can be picked, and is read from a copy in the cache', async () => {
   getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   expect(await picker.pickFile()).toBeNull();

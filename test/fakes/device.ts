@@ -27,6 +27,7 @@ export async function fakeDevice({ sqlite, files = memoryFiles() } = {}) {
     decimalMark: () => '.',
     shareText: jest.fn(async () => {}),
     playHaptic: jest.fn(),
+    moveFocusTo: jest.fn(),
     onBackKey: () => () => {},
   };
 }

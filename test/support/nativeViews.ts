@@ -1,3 +1,5 @@
+import 'react-native-gesture-handler/jestSetup';
+
 // Each library's own stand-in for its native half.
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 export const see = (text) => screen.findByText(text);
 
-export async function press(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
+export async function press(name, role = 'button') {
+  const [button] = await screen.findAllByRole(role, { name, disabled: false });
   await act(async () => void fireEvent.press(button));
 }
 

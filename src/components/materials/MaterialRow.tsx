@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { betterSwitch, percentBought, type MaterialFigures } from '@/planning/materialFigures';
 import { formatMoney, formatQuantity } from '@/planning/wording/format';
 import { describeChoice, describeGap, describeSwitch } from '@/planning/wording/phrases';
+import { Amount } from '../ui/Amount';
 import { Badge } from '../ui/Badge';
 import { Pressable } from '../ui/Pressable';
 import { ProgressRing } from '../ui/ProgressRing';
@@ -44,22 +45,19 @@ export const MaterialRow = memo(function MaterialRow({
             </Text>
           </Lead>
           {!figures.isUnplanned ? (
-            <Text size="row" weight="bold">
-              {formatMoney(choice?.cost ?? 0, currency)}
-            </Text>
+            <Amount>{formatMoney(choice?.cost ?? 0, currency)}</Amount>
           ) : (
-            <Caption weight="semibold" color="warning">
+            <Caption weight="semibold" color="warning" className="ml-auto">
               Not planned
             </Caption>
           )}
         </Spread>
         {!(isReadOnly && figures.isUnplanned) && <Caption>{describeChoice(figures)}</Caption>}
+        {!!material.alreadyHave && (
+          <Caption>Already have {formatQuantity(material.alreadyHave, material.unit)}</Caption>
+        )}
         <Spread>
-          <Caption>
-            {!!material.alreadyHave &&
-              `${formatQuantity(material.alreadyHave, material.unit)} in hand · `}
-            {formatQuantity(purchased, material.unit)} bought
-          </Caption>
+          <Caption>{formatQuantity(purchased, material.unit)} bought</Caption>
           <Badge label={describeGap(figures)} tone={isCovered ? 'accent' : shortTone} />
         </Spread>
         {better && (

@@ -29,7 +29,7 @@ export function Forecast({ plan, onOpenList, onRecordPurchase }: ForecastProps) 
         role="button"
         accessibilityHint="Opens the list to buy"
         onPress={onOpenList}
-        className="min-h-11 max-w-full grow basis-text-lg justify-center py-3.5 pl-4 active:opacity-60"
+        className="min-h-11 max-w-full grow justify-center py-3.5 pl-4 active:opacity-60"
       >
         <View className="flex-row items-center gap-0.5">
           <Text weight="semibold">{state ?? `${cost} still to buy`}</Text>

@@ -1,10 +1,11 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { purchaseRules, type PurchaseValues } from '@/planning/input/purchaseForm';
 import type { Estimate, ReadLine } from '@/planning/input/purchaseLines';
 import type { PurchaseKind } from '@/planning/ledger';
 import { currencySymbol, formatMoney } from '@/planning/wording/format';
 import { moreOrLess } from '@/planning/wording/phrases';
 import { describeLinePrices, PURCHASE_WORDS } from '@/planning/wording/purchases';
+import { bareTextSizes, COLUMN_WIDTH, digitsWidth } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import { NumberMessage, SumResult } from '../numbers/NumberMessage';
 import { useNumberField } from '../numbers/useNumberField';
@@ -14,6 +15,10 @@ import { GrowingInput } from '../ui/form/GrowingInput';
 import type { Form } from '../ui/form/useField';
 import { Icon } from '../ui/Icon';
 import { Caption, Text } from '../ui/Text';
+
+const MARGINS = 72;
+/** The size is chosen for an amount this long, so that it seldom changes while one is typed. */
+const USUAL_LENGTH = 6;
 
 interface AmountPaidProps {
   form: Form<PurchaseValues>;
@@ -38,7 +43,10 @@ export function AmountPaid({ form, kind, lines, estimate, currency, autoFocus }:
   const difference = paid === undefined ? undefined : estimate?.amount.neg().plus(paid);
   const linePrices = describeLinePrices(lines, paid, kind, currency);
   const symbol = currencySymbol(currency);
-  const isLong = symbol.length + field.input.value.length > 10;
+  const { width, fontScale } = useWindowDimensions();
+  const length = symbol.length + Math.max(USUAL_LENGTH, field.input.value.length);
+  const isLong =
+    digitsWidth(length, bareTextSizes.amount * fontScale) > Math.min(width, COLUMN_WIDTH) - MARGINS;
   return (
     <View className={`rounded-card bg-card ${edgeOf(field.isFocused, !!field.fault)}`}>
       <View className="gap-1 px-3.5 py-2.5">

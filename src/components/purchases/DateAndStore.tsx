@@ -40,7 +40,7 @@ export function DateAndStore({ form, stores }: DateAndStoreProps) {
             onPress={handlePickDay}
           />
         </View>
-        <View className="shrink grow basis-text-lg">
+        <View className="max-w-full grow basis-text-lg">
           <TextField
             form={form}
             name="store"

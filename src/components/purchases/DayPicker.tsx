@@ -12,6 +12,8 @@ import { Caption, Text } from '../ui/Text';
 const MONDAY = 1;
 const WEEK = [...WEEKDAYS.slice(MONDAY), ...WEEKDAYS.slice(0, MONDAY)];
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
+/** Seven days of 44 points need nearly all of a small phone's width. */
+const NO_MARGINS = { paddingLeft: 0, paddingRight: 0 };
 
 function MonthHeader({ month, addMonth }: CalendarHeaderProps) {
   return (
@@ -88,6 +90,7 @@ export function DayPicker({ day, onPick }: DayPickerProps) {
         showSixWeeks
         enableSwipeMonths
         theme={THEME}
+        style={NO_MARGINS}
         customHeader={MonthHeader}
         dayComponent={DayButton}
       />

@@ -19,7 +19,7 @@ export function PackStepper({
   const step = (by: number) => setNumber(value + by);
   const idleEdge = isFocused ? 'border-accent' : 'border-divider';
   return (
-    <View className="max-w-full flex-row items-center gap-0.5">
+    <View className="ml-auto max-w-full flex-row items-center gap-0.5">
       <IconButton
         label="One pack fewer"
         icon="remove"
@@ -46,7 +46,7 @@ export function PackStepper({
           {...input}
           aria-invalid={!!fault}
           selectTextOnFocus
-          className="absolute h-full w-full p-0 text-center font-semibold text-count text-ink outline-none"
+          className="absolute inset-0 w-full p-0 text-center font-semibold text-count text-ink outline-none"
           style={TABULAR}
         />
       </View>

@@ -2,9 +2,10 @@ import { View } from 'react-native';
 import type { PurchaseEntry } from '@/planning/records';
 import { formatCount, formatMoney } from '@/planning/wording/format';
 import { PURCHASE_WORDS } from '@/planning/wording/purchases';
+import { Amount } from '../ui/Amount';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { Caption, Text } from '../ui/Text';
+import { Caption } from '../ui/Text';
 
 interface PurchaseRowProps {
   purchase: PurchaseEntry;
@@ -25,11 +26,11 @@ export function PurchaseRow({ purchase, detail, currency, onOpen }: PurchaseRowP
       detail={detail}
       onPress={() => onOpen(purchase.id)}
     >
-      <View className="max-w-full items-end">
-        <Text size="heading" weight="bold" color={isReturn ? 'accent' : 'ink'}>
-          {isReturn && purchase.amountPaid > 0 && '−'}
-          {formatMoney(purchase.amountPaid, currency)}
-        </Text>
+      <View className="ml-auto max-w-full items-end">
+        <Amount size="heading" color={isReturn ? 'accent' : 'ink'}>
+          {(isReturn && purchase.amountPaid > 0 ? '−' : '') +
+            formatMoney(purchase.amountPaid, currency)}
+        </Amount>
         {receipts > 0 && (
           <View
             role="img"

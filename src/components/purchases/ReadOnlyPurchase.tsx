@@ -3,6 +3,7 @@ import type { Line, PurchaseEntry } from '@/planning/records';
 import { formatMoney } from '@/planning/wording/format';
 import { describePacks } from '@/planning/wording/phrases';
 import { describeDayAndStore, PURCHASE_WORDS } from '@/planning/wording/purchases';
+import { Amount } from '../ui/Amount';
 import { Card, RowsCard } from '../ui/Card';
 import { Figure } from '../ui/Figure';
 import { Section } from '../ui/Section';
@@ -25,7 +26,7 @@ function LineRecord({ line, plan }: { line: Line; plan: ProjectPlan }) {
         </Caption>
       </Lead>
       {line.linePrice !== null && (
-        <Text weight="semibold">{formatMoney(line.linePrice, plan.project.currencyCode)}</Text>
+        <Amount weight="semibold">{formatMoney(line.linePrice, plan.project.currencyCode)}</Amount>
       )}
     </Spread>
   );

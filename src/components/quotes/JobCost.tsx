@@ -2,8 +2,8 @@ import type { PropsWithChildren } from 'react';
 import type { Decimal } from '@/planning/decimal';
 import type { Cover } from '@/planning/packs';
 import { formatMoney } from '@/planning/wording/format';
+import { Amount } from '../ui/Amount';
 import { Lead, Spread } from '../ui/Spread';
-import { Text } from '../ui/Text';
 import { PackBar } from './PackBar';
 
 interface JobCostProps extends PropsWithChildren {
@@ -14,13 +14,13 @@ interface JobCostProps extends PropsWithChildren {
 
 /** One quote's cost over its pack bar. The children say whose it is. */
 export function JobCost({ cover, needed, currency, children }: JobCostProps) {
+  const cost = formatMoney(cover.cost, currency);
   return (
     <>
       <Spread>
-        <Lead>{children}</Lead>
-        <Text size="total" weight="bold">
-          {formatMoney(cover.cost, currency)}
-        </Text>
+        {/* What stands beside a long amount may hold one as long. */}
+        <Lead className={cost.length > 12 ? 'min-w-full' : ''}>{children}</Lead>
+        <Amount size="total">{cost}</Amount>
       </Spread>
       <PackBar cover={cover} needed={needed} isHighlighted />
     </>

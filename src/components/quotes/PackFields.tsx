@@ -92,10 +92,10 @@ export function PackFields(props: PackFieldsProps) {
         />
       </FieldPair>
       <Spread className="gap-y-1">
-        <View className="max-w-full grow basis-text-sm">
+        <View className="min-w-text-sm max-w-full grow">
           <OtherPrice {...props} pricedPer={pricedPer} />
         </View>
-        <View className="max-w-full grow basis-text-xl">
+        <View className="ml-auto w-text-xl max-w-full">
           <Tabs
             tabs={[
               { name: 'pack', label: 'Per pack' },

@@ -11,6 +11,7 @@ import {
   plural,
 } from '@/planning/wording/format';
 import { describePack } from '@/planning/wording/phrases';
+import { Amount } from '../ui/Amount';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -119,10 +120,8 @@ export function QuoteCard(props: QuoteCardProps) {
               </Text>
               <Caption>{describePack(quote, unit, currency)}</Caption>
             </Lead>
-            <View className="max-w-full items-end">
-              <Text size="figure" weight="bold">
-                {formatMoney(cost, currency)}
-              </Text>
+            <View className="ml-auto max-w-full items-end">
+              <Amount size="figure">{formatMoney(cost, currency)}</Amount>
               {extraCost.gt(0) && <Caption>{formatMoney(extraCost, currency)} more</Caption>}
             </View>
           </Spread>

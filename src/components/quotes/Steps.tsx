@@ -22,7 +22,7 @@ export function Steps({ steps, firstNumber }: StepsProps) {
             </View>
             <View className="flex-1 gap-0.5">
               <Text weight="semibold">{title}</Text>
-              <Text size="heading">
+              <Text size="heading" maxFontSizeMultiplier={1.75}>
                 {working}{' '}
                 <Span weight="bold" color="accent">
                   {result}

@@ -8,7 +8,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Figure } from '../ui/Figure';
 import { Emblem } from '../ui/Icon';
 import { Caption, Text } from '../ui/Text';
-import { StoreHeading, TickRow, UnplannedRow } from './rows';
+import { StoreHeading, TickRow, UnplannedRow } from './ToBuyRows';
 
 type Place = { isFirst: boolean; isLast: boolean };
 

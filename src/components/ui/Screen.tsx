@@ -52,7 +52,7 @@ export function ScreenFooter({ below, children }: ScreenFooterProps) {
       style={{ marginBottom: -bottom, paddingBottom: bottom }}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height - bottom)}
     >
-      <View className="flex-row flex-wrap gap-2.5 px-4 py-2.5">{children}</View>
+      {children && <View className="flex-row flex-wrap gap-2.5 px-4 py-2.5">{children}</View>}
       {below}
     </View>
   );

@@ -12,5 +12,5 @@ export function Spread({ className = '', ...props }: ViewProps) {
 
 /** The wordy side of a `Spread`: it wraps its own text before it pushes the other side down. */
 export function Lead({ className = '', ...props }: ViewProps) {
-  return <View className={`shrink grow basis-text-md ${className}`} {...props} />;
+  return <View className={`max-w-full grow basis-text-md ${className}`} {...props} />;
 }

@@ -14,23 +14,44 @@ function nullIfCancelled(error: unknown): null {
   throw error;
 }
 
+/** A provider may tell a new file's size late, so it is asked again after each of these. */
+const PATIENCE_MS = [100, 400, 1000, 2500];
+
 async function copyWhole(file: File, directory: Directory): Promise<void> {
   const earlier = new Set(directory.list().map(({ uri }) => uri));
-  // Some of Android's providers list a file by an id, with no extension, in place of its name.
+  // Android's providers list a file by an id: `home:` or a card's number before its name, or no name at all.
   const findCopy = () =>
     directory
       .list()
-      .find(({ uri, name }) => !earlier.has(uri) && (name === file.name || !name.includes('.')));
-  try {
-    await file.copy(directory);
-    if (findCopy()?.size !== file.size) {
-      throw new Refusal('That folder did not take the whole file. Try another, such as Documents.');
-    }
-  } catch (error) {
+      .find(
+        ({ uri, name }) => !earlier.has(uri) && (name.endsWith(file.name) || !name.includes('.')),
+      );
+
+  function removeCopy() {
     const partial = findCopy();
     if (partial instanceof File) partial.delete();
-    throw error;
   }
+
+  await file.copy(directory).catch((error: unknown) => {
+    removeCopy();
+    throw error;
+  });
+
+  let copy = findCopy();
+  for (const wait of PATIENCE_MS) {
+    if (copy?.size === file.size) return;
+    await new Promise((resolve) => setTimeout(resolve, wait));
+    copy ??= findCopy();
+  }
+  if (copy?.size === file.size) return;
+  // With no size to go by, the copy may well be whole, so it stays.
+  if (!copy?.size) {
+    throw new Refusal(
+      'That folder has not confirmed the file. Look for it there, or try another, such as Documents.',
+    );
+  }
+  removeCopy();
+  throw new Refusal('That folder did not take the whole file. Try another, such as Documents.');
 }
 
 export const expoBackupPicker: BackupPicker = {
@@ -43,6 +64,12 @@ export const expoBackupPicker: BackupPicker = {
       size: picked.size,
       async open() {
         await new File(picked.uri).copy(fileInCache(INCOMING), { overwrite: true });
+        // From a provider that streams, a copy of no bytes is reported as a success.
+        if (fileInCache(INCOMING).size === 0) {
+          throw new Refusal(
+            'None of that file reached Wholepack. If it is in a cloud folder or a message, save it to this phone first, and import that copy.',
+          );
+        }
         return expoFiles.cache.openReader(INCOMING);
       },
       discard() {

@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { BackHandler, Share } from 'react-native';
+import { AccessibilityInfo, BackHandler, Share } from 'react-native';
 import type { Device } from '../device';
 import { expoBackupPicker } from './backupPicker';
 import { expoCrypto } from './crypto';
@@ -21,6 +21,7 @@ export const expoDevice: Device = {
   shareText: (message) => Share.share({ message }),
   // A phone that cannot vibrate has still made the selection.
   playHaptic: () => void selectionAsync().catch(() => undefined),
+  moveFocusTo: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
   onBackKey(handler) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handler();

@@ -82,7 +82,7 @@ export function describeChoice({
   choice,
   toBuy,
 }: MaterialFigures): string {
-  if (toBuy.eq(0)) return 'You already have it';
+  if (toBuy.eq(0)) return 'Nothing to buy';
   if (choice) {
     const { packs, quote } = choice;
     const isSoldSingly = quote.packSize === 1 && /^(pcs?|pieces?)$/i.test(unit);

@@ -30,6 +30,7 @@ async function asJob(title: string, whenCancelled: string, work: (job: Job) => P
 
 /** A share claims no success: the share sheet does not tell sent from dismissed. */
 async function reportExport({ fileName, leftOut }: Exported, destination: Destination) {
+  hideProgress();
   const photos = `${formatCount(leftOut.length, 'photo')} left out`;
   const notice = leftOut.length > 0 && (
     <Notice
@@ -77,6 +78,7 @@ export const importPicked = (
 export const thenRestoring =
   (approve: Approve): Approve =>
   async (preview) => {
+    hideProgress();
     const isApproved = await approve(preview);
     if (isApproved) showBusy('Restoring the backup');
     return isApproved;
@@ -95,6 +97,7 @@ export function backupCommands({ backups, device }: Runtime) {
   });
 
   const approveRecovery: Approve = async (preview) => {
+    hideProgress();
     const isApproved = await confirmRecover(preview);
     if (isApproved) showBusy('Recovering your data');
     return isApproved;

@@ -1,6 +1,7 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyTargetContext, SumKeys, type KeyTarget } from '@/components/numbers/SumKeys';
@@ -17,6 +18,21 @@ import type { Editor } from './useEditor';
 
 /** Under a focused field, for its message. */
 const MESSAGE_ROOM = 56;
+
+/** Heights at the normal text size. Only the keys do not grow with the text. */
+const HEIGHTS = { header: 64, field: 70, buttons: 70, keys: 52 };
+
+/** Whether the keyboard and the buttons above it would leave no room for the focused field. */
+function useIsCramped(buttons: number): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const rows = fontScale > 1 ? buttons : 1;
+  const needed =
+    (HEIGHTS.header + HEIGHTS.field + HEIGHTS.buttons * rows) * fontScale + HEIGHTS.keys;
+  return useKeyboardState(
+    (keyboard) => keyboard.isVisible && height - top - keyboard.height < needed,
+  );
+}
 
 interface SaveButtonsProps<Values extends FieldValues> {
   editor: Editor<Values>;
@@ -56,7 +72,7 @@ interface EditorScreenProps<Values extends FieldValues>
   action?: ReactNode;
 }
 
-/** The frame of every form, with Save above the keyboard. */
+/** The frame of every form, with Save above the keyboard where there is room for it. */
 export function EditorScreen<Values extends FieldValues>({
   editor,
   onSaveAndAddAnother,
@@ -67,12 +83,13 @@ export function EditorScreen<Values extends FieldValues>({
   const [keyTarget, setKeyTarget] = useState<KeyTarget | null>(null);
   const navigation = useStack();
   const { bottom } = useSafeAreaInsets();
+  const isCramped = useIsCramped(onSaveAndAddAnother ? 2 : 1);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen>
       <ScreenHeader
         title={titleOf(editor.subject)}
-        aside={action}
+        aside={!isCramped && action}
         exit="Close"
         onExit={navigation.goBack}
       />
@@ -84,12 +101,21 @@ export function EditorScreen<Values extends FieldValues>({
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
         <ScreenFooter below={keyTarget && <SumKeys {...keyTarget} />}>
-          {!!editor.failure && (
-            <Announced message={editor.failure} className="w-full">
-              <Notice tone="danger" icon="alert-circle" title="Not saved" text={editor.failure} />
-            </Announced>
+          {!isCramped && (
+            <>
+              {!!editor.failure && (
+                <Announced message={editor.failure} className="w-full">
+                  <Notice
+                    tone="danger"
+                    icon="alert-circle"
+                    title="Not saved"
+                    text={editor.failure}
+                  />
+                </Announced>
+              )}
+              <SaveButtons editor={editor} onSaveAndAddAnother={onSaveAndAddAnother} />
+            </>
           )}
-          <SaveButtons editor={editor} onSaveAndAddAnother={onSaveAndAddAnother} />
         </ScreenFooter>
       </KeyboardStickyView>
     </Screen>

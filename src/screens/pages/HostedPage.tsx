@@ -49,7 +49,7 @@ export function HostedPage({ source: { siteUrl, View: PageView }, page }: Hosted
       {status !== 'loaded' && (
         <View className="absolute inset-0 bg-page">
           <ScreenBody>
-            <View className="grow justify-center gap-14 px-2 pt-6">
+            <View className="grow justify-evenly gap-4 px-2">
               <Masthead />
               <View className="min-h-48">
                 {status === 'loading' ? (

@@ -58,7 +58,7 @@ export function FieldBox({
       {!icon && <Caption weight="semibold">{label}</Caption>}
       <View className="flex-row flex-wrap items-center gap-1.5">
         <View
-          className={`shrink grow basis-text-sm bg-card ${icon ? 'rounded-sheet' : 'rounded-field'} ${edgeOf(isFocused, isFaulty)}`}
+          className={`max-w-full grow basis-text-sm bg-card ${icon ? 'rounded-sheet' : 'rounded-field'} ${edgeOf(isFocused, isFaulty)}`}
         >
           <View className="flex-row items-center gap-2 px-3">
             {icon && <Icon name={icon} size={18} />}

@@ -1,8 +1,7 @@
 import { FlatList, View } from 'react-native';
-import { Badge } from '../Badge';
 import { Icon, type IconName } from '../Icon';
 import { Pressable } from '../Pressable';
-import { Caption, Text } from '../Text';
+import { Caption, Span, Text } from '../Text';
 import { ask } from './sheetStore';
 
 export interface MenuItem {
@@ -24,14 +23,22 @@ function MenuRow({ label, icon, detail, isDestructive, isCurrent, onPress }: Men
       onPress={onPress}
       className={`min-h-13 flex-row items-center gap-3.5 border-divider py-2 active:opacity-60 ${isDestructive ? 'border-t' : ''}`}
     >
-      <Icon name={icon} size={22} color={color} />
+      <Icon
+        name={isCurrent ? 'checkmark-circle' : icon}
+        size={22}
+        color={isCurrent ? 'accent' : color}
+      />
       <View className="flex-1">
         <Text size="row" color={color}>
           {label}
         </Text>
-        {!!detail && <Caption>{detail}</Caption>}
+        {!!detail && (
+          <Caption>
+            {isCurrent && <Span color="accent">Current · </Span>}
+            {detail}
+          </Caption>
+        )}
       </View>
-      {isCurrent && <Badge label="Current" tone="accent" icon="checkmark" />}
     </Pressable>
   );
 }

@@ -25,8 +25,10 @@ export const useShownSheet = (): Sheet | null =>
 
 export const showWork = (work: Sheet | null): void => useSheets.setState({ work });
 
-/** Leaves every question unanswered, as the screens that asked them are gone. */
-export const clearSheets = (): void => useSheets.setState(useSheets.getInitialState());
+/** Cancels every question once the screens that asked are gone, so that no work waits on one for ever. */
+export function clearSheets(): void {
+  for (const { dismiss } of useSheets.getState().questions) dismiss?.();
+}
 
 /** Opens a sheet, and resolves to the answer given in it, or to null when it is dismissed. */
 export const ask = <Answer>(

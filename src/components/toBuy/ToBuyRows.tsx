@@ -4,6 +4,7 @@ import type { RowToBuy, StoreToVisit } from '@/planning/listToBuy';
 import type { MaterialFigures } from '@/planning/materialFigures';
 import { formatMoney, formatQuantity } from '@/planning/wording/format';
 import { describeChoice, describePacks } from '@/planning/wording/phrases';
+import { Amount } from '../ui/Amount';
 import { Checkbox } from '../ui/Checkbox';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -89,9 +90,9 @@ export const TickRow = memo(function TickRow({
               {!!quote.note && ` · ${quote.note}`}
             </Caption>
           </Lead>
-          <Text size="row" weight="semibold" color={color} className="ml-auto">
+          <Amount weight="semibold" color={color}>
             {cost}
-          </Text>
+          </Amount>
         </Spread>
       </Checkbox>
       <IconButton

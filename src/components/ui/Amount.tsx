@@ -1,0 +1,30 @@
+import { useWindowDimensions } from 'react-native';
+import { COLUMN_WIDTH, digitsWidth, textSizes } from '@/theme/tokens';
+import { Text, type TextProps } from './Text';
+
+/** The page, a card, and an icon and a button beside the amount. */
+const MARGINS = 132;
+const SMALLER = ['heading', 'row', 'label'] as const;
+
+interface AmountProps extends Pick<TextProps, 'size' | 'weight' | 'color'> {
+  children: string;
+}
+
+/** The price that ends a row. It stays at the right on a line of its own too, and shrinks rather than break. */
+export function Amount({ size = 'row', weight = 'bold', color, children }: AmountProps) {
+  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - MARGINS;
+  const mostScale = (name: keyof typeof textSizes) =>
+    room / digitsWidth(children.length, textSizes[name][0]);
+  const fitting = [size, ...SMALLER].find((name) => mostScale(name) >= 1) ?? 'micro';
+  return (
+    <Text
+      size={fitting}
+      weight={weight}
+      color={color}
+      maxFontSizeMultiplier={Math.max(1, mostScale(fitting))}
+      className="ml-auto"
+    >
+      {children}
+    </Text>
+  );
+}
