@@ -65,11 +65,11 @@ const ITERATOR_HELPER =
 const onSharedPressable = { message: 'Build it on ui/Pressable, so that a double tap acts once.' };
 
 const BANNED_IMPORTS = [
-  ...['react-native-calendars', '@expo/vector-icons', '@expo-google-fonts/inter'].map((name) => ({
-    name,
+  {
+    name: 'react-native-calendars',
     allowTypeImports: true,
-    message: 'Import the one part by its own path: the index ships all of them.',
-  })),
+    message: 'Import the calendar by its own path: the index ships moment.',
+  },
   { name: 'react-native', importNames: ['Alert', 'Modal'], message: 'Use a sheet.' },
   ...['react-native', 'react-native-gesture-handler'].map((name) => ({
     name,

@@ -7,6 +7,7 @@ import {
   bareTextSizes,
   COLUMN_WIDTH,
   extraSpacingSteps,
+  fixedTextSizes,
   fonts,
   palettes,
   radii,
@@ -44,6 +45,7 @@ export default {
         rem(line),
       ]),
       ...mapValues(bareTextSizes, rem),
+      ...mapValues(fixedTextSizes, (size) => `${size}px`),
     },
     spacing: Object.fromEntries(
       [...Object.keys(defaultTheme.spacing), ...extraSpacingSteps].map((step) => [
@@ -54,7 +56,6 @@ export default {
     extend: {
       spacing: mapValues(
         {
-          'text-xs': 26,
           'text-button': 66,
           'text-sm': 104,
           'text-md': 128,

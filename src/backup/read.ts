@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { Crypto } from '@/device/crypto';
 import type { FileReader } from '@/device/files';
 import { photoFileName, type PhotoLibrary } from '@/photos/library';
@@ -16,7 +16,7 @@ const NOT_JSON = 'This file is damaged: it is not valid JSON.';
 
 const NESTED = {};
 
-const photoContent = z.object({ data: z.string(), sha256: z.string() });
+const photoContent = v.object({ data: v.string(), sha256: v.string() });
 
 function orRefuse<T>(read: () => T, reason: string): T {
   try {
@@ -27,13 +27,12 @@ function orRefuse<T>(read: () => T, reason: string): T {
 }
 
 /** Stores a record's photo. Returns its file name, or null when it does not match its hash. */
-async function storePhoto(image: object, library: PhotoLibrary): Promise<string | null> {
-  const content = photoContent.safeParse(image).data;
-  if (!content) return null;
+async function storePhoto(content: object, library: PhotoLibrary): Promise<string | null> {
+  if (!v.is(photoContent, content)) return null;
   if (content.data.length * 0.75 > LIMITS.photoBytes) throw new Refusal(PHOTO_TOO_LARGE);
   const fileName = await library.store(content.data).catch((error: unknown) => {
     // Only sound base64 makes the failure this device's and not the file's.
-    if (z.base64().safeParse(content.data).success) throw error;
+    if (content.data.length % 4 === 0 && !/[^A-Za-z\d+/=]|=[^=]/.test(content.data)) throw error;
   });
   return fileName === photoFileName(content.sha256.toLowerCase()) ? fileName : null;
 }

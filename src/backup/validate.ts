@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 import { APP_SCHEMA } from '@/db/migrations';
 import { upgrade } from '@/db/migrations/upgrades';
 import type { Crypto } from '@/device/crypto';
@@ -39,30 +39,31 @@ const FIELD_WORDS: Record<string, string> = {
   updatedAt: 'time of last change',
 };
 
-function describeIssue(issue: z.core.$ZodIssue | undefined): string {
-  const field = issue?.path[0];
+function describeIssue(issue: v.BaseIssue<unknown>): string {
+  const field = issue.path?.[0].key;
   if (typeof field !== 'string') return 'is not a record';
   // The reader gives a file name only to a photo that matches its hash.
   if (field === 'fileName') return 'is damaged: its photo does not match its hash';
   const words = FIELD_WORDS[field] ?? field.replace(/[A-Z]/g, ' $&').toLowerCase();
-  const rule = issue?.code === 'custom' ? issue.message.replace(/^\w+/, ': expected') : '';
+  const rule = issue.type === 'check' ? issue.message.replace(/^\w+/, ': expected') : '';
   return `has no valid ${words}${rule}`;
 }
 
 /** The records of a backup or a snapshot, in this release's schema. */
 export function recordsIn(written: Json): Records {
   const json = upgrade(written, checkVersion(written.appSchema, APP_SCHEMA, 'data version'));
-  function list<Schema extends z.ZodMiniType>(kind: Kind, schema: Schema): z.output<Schema>[] {
+  function list<Schema extends v.GenericSchema>(
+    kind: Kind,
+    schema: Schema,
+  ): v.InferOutput<Schema>[] {
     const items = json[kind];
     if (!Array.isArray(items)) {
       throw new Refusal(`This backup is incomplete: it has no list of ${kind}.`);
     }
     return items.map((item, index) => {
-      const result = schema.safeParse(item);
-      if (result.success) return result.data;
-      throw new Refusal(
-        `${describeRecord(json, kind, index)} ${describeIssue(result.error.issues[0])}.`,
-      );
+      const result = v.safeParse(schema, item);
+      if (result.success) return result.output;
+      throw new Refusal(`${describeRecord(json, kind, index)} ${describeIssue(result.issues[0])}.`);
     });
   }
 
@@ -93,8 +94,8 @@ export async function validateBackup(json: Json, crypto: Crypto): Promise<Backup
   checkVersion(json.formatVersion, FORMAT_VERSION, 'format version');
   const records = recordsIn(json);
   checkReferences(records);
-  const exportedAt = instant.safeParse(json.exportedAt).data;
-  if (!exportedAt) throw new Refusal('This backup has no valid export date.');
+  if (!v.is(instant, json.exportedAt)) throw new Refusal('This backup has no valid export date.');
+  const exportedAt = v.parse(instant, json.exportedAt);
   if (json.digest === undefined) return { exportedAt, seal: 'none', records };
   const digest = await digestOf(json as Record<Kind, object[]>, crypto);
   return {

@@ -1,9 +1,9 @@
-import type { output } from 'zod/mini';
+import type { InferOutput } from 'valibot';
 import type { unfinished } from './draftSchema';
 import { isActive } from './lifecycle';
 import { findFigures, type ProjectPlan } from './projectPlan';
 
-export type Unfinished = output<typeof unfinished>;
+export type Unfinished = InferOutput<typeof unfinished>;
 /** A changed form: what it edits, what was typed, and the photos of a record not saved yet. */
 export type Draft = NonNullable<Unfinished['draft']>;
 /** Photos on their way from the camera or the library. */

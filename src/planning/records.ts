@@ -1,20 +1,20 @@
-import type { output } from 'zod/mini';
+import type { InferOutput } from 'valibot';
 import type * as schemas from './schemas';
 
-export type Project = output<typeof schemas.projectRecord>;
-export type Material = output<typeof schemas.materialRecord>;
-export type Quote = output<typeof schemas.quoteRecord>;
-export type Purchase = output<typeof schemas.purchaseRecord>;
-export type Line = output<typeof schemas.lineRecord>;
-export type PhotoRecord = output<typeof schemas.photoRecord>;
-export type Photo = output<typeof schemas.photo>;
-export type PhotoOwner = output<typeof schemas.photoOwner>;
+export type Project = InferOutput<typeof schemas.projectRecord>;
+export type Material = InferOutput<typeof schemas.materialRecord>;
+export type Quote = InferOutput<typeof schemas.quoteRecord>;
+export type Purchase = InferOutput<typeof schemas.purchaseRecord>;
+export type Line = InferOutput<typeof schemas.lineRecord>;
+export type PhotoRecord = InferOutput<typeof schemas.photoRecord>;
+export type Photo = InferOutput<typeof schemas.photo>;
+export type PhotoOwner = InferOutput<typeof schemas.photoOwner>;
 
-export type ProjectInput = output<typeof schemas.projectFields>;
-export type MaterialInput = output<typeof schemas.materialFields>;
-export type QuoteInput = output<typeof schemas.quoteInput>;
+export type ProjectInput = InferOutput<typeof schemas.projectFields>;
+export type MaterialInput = InferOutput<typeof schemas.materialFields>;
+export type QuoteInput = InferOutput<typeof schemas.quoteInput>;
 export type LineInput = PurchaseInput['lines'][number];
-export type PurchaseInput = output<typeof schemas.purchaseInput>;
+export type PurchaseInput = InferOutput<typeof schemas.purchaseInput>;
 
 /** Records of every kind, each list in order of entry. */
 export interface Records {

@@ -1,4 +1,5 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+import { isDay } from './days';
 import { decimal } from './decimal';
 import { STATUSES } from './lifecycle';
 import { MAX_LENGTH } from './limits';
@@ -7,139 +8,150 @@ import { Refusal } from './Refusal';
 
 /** Trimmed text. It is required when there is a message for leaving it blank. */
 const text = (max: number, whenBlank?: string) =>
-  z.string().check(
+  v.pipe(
+    v.string(),
     // SQLite on iOS would cut the text at a NUL.
-    z.overwrite((value) => value.replaceAll('\0', '').trim()),
-    z.refine((value) => whenBlank === undefined || value !== '', whenBlank),
-    z.refine((value) => value.length <= max || [...value.slice(0, 2 * max + 1)].length <= max, {
-      error: () => `Use at most ${max.toLocaleString('en-US')} characters`,
-    }),
+    v.transform((value) => value.replaceAll('\0', '').trim()),
+    v.check((value) => whenBlank === undefined || value !== '', whenBlank),
+    v.check(
+      (value) => value.length <= max || [...value.slice(0, 2 * max + 1)].length <= max,
+      () => `Use at most ${max.toLocaleString('en-US')} characters`,
+    ),
   );
 
-const number = (rule: NumberRule) =>
-  z.number().check(({ value, issues }) => {
-    const message = faultIn(decimal(value), rule);
-    if (message) issues.push({ code: 'custom', message, input: value });
-  });
+function number(rule: NumberRule) {
+  // JSON can spell a number too large for a double.
+  const faultOf = (value: number) =>
+    faultIn(decimal(Number.isFinite(value) ? value : Number.MAX_VALUE), rule);
+  return v.pipe(
+    v.number(),
+    v.check(
+      (value) => !faultOf(value),
+      ({ input }) => faultOf(input) ?? '',
+    ),
+  );
+}
 
-const id = z.string().check(z.regex(/^[^\0]+$/), z.maxLength(MAX_LENGTH.id));
-const pixels = z.int().check(z.positive());
+const id = v.pipe(v.string(), v.regex(/^[^\0]+$/), v.maxLength(MAX_LENGTH.id));
+const integer = v.pipe(v.number(), v.safeInteger());
+const pixels = v.pipe(integer, v.minValue(1));
 
+/** A zone can carry a time into a year of six digits, which schema 1 stored as it came. */
+const ISO_INSTANT = /^(\d{4}|[+-]\d{6})-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 const FIRST_INSTANT = Date.parse('0000-01-01T00:00:00.000Z');
 const LAST_INSTANT = Date.parse('9999-12-31T23:59:59.999Z');
 
 /** Always stored in UTC and with a year of four digits, so that instants sort as text. */
-export const instant = z.pipe(
-  // A zone can carry a time into a year of more digits, which schema 1 stored as it came.
-  z.union([
-    z.iso.datetime({ offset: true }),
-    z.string().check(z.refine((value) => new Date(value).toJSON() === value)),
-  ]),
-  z.transform((value) =>
-    new Date(Math.min(LAST_INSTANT, Math.max(FIRST_INSTANT, Date.parse(value)))).toISOString(),
+export const instant = v.pipe(
+  v.string(),
+  v.regex(ISO_INSTANT),
+  v.transform((value) => (isDay(value.replace(/T.*/, '')) ? Date.parse(value) : NaN)),
+  v.finite(),
+  v.transform((time) =>
+    new Date(Math.min(LAST_INSTANT, Math.max(FIRST_INSTANT, time))).toISOString(),
   ),
 );
 
 // Each `…Fields` is what the user enters. The record adds what the app keeps beside it.
 
-export const projectFields = z.object({
+export const projectFields = v.object({
   name: text(MAX_LENGTH.name, 'Enter a name for the project'),
-  currencyCode: z
-    .string()
-    .check(
-      z.trim(),
-      z.toUpperCase(),
-      z.regex(/^[A-Z]{3}$/, 'Enter a three-letter code, such as EUR'),
-    ),
-  budget: z.nullable(number(MONEY)),
+  currencyCode: v.pipe(
+    v.string(),
+    v.trim(),
+    v.toUpperCase(),
+    v.regex(/^[A-Z]{3}$/, 'Enter a three-letter code, such as EUR'),
+  ),
+  budget: v.nullable(number(MONEY)),
 });
-export const projectRecord = z.object({
+export const projectRecord = v.object({
   id,
-  ...projectFields.shape,
-  status: z.enum(STATUSES),
+  ...projectFields.entries,
+  status: v.picklist(STATUSES),
   createdAt: instant,
   updatedAt: instant,
-  copiedFromId: z.nullable(id),
+  copiedFromId: v.nullable(id),
 });
 
-export const materialFields = z.object({
+export const materialFields = v.object({
   name: text(MAX_LENGTH.name, 'Enter a name for the material'),
   requiredQty: number(QUANTITY),
   /** The sum that gave the required quantity, in the app's own spelling. */
-  requiredSum: z.nullable(text(MAX_LENGTH.sum)),
+  requiredSum: v.nullable(text(MAX_LENGTH.sum)),
   unit: text(MAX_LENGTH.unit, 'Enter a unit, such as kg'),
   wastePct: number(WASTE),
-  alreadyHave: z.nullable(number(IN_HAND)),
+  alreadyHave: v.nullable(number(IN_HAND)),
   notes: text(MAX_LENGTH.note),
 });
-export const materialRecord = z.object({
+export const materialRecord = v.object({
   id,
   projectId: id,
-  ...materialFields.shape,
-  selectedQuoteId: z.nullable(id),
-  sortOrder: z.int(),
+  ...materialFields.entries,
+  selectedQuoteId: v.nullable(id),
+  sortOrder: integer,
   /** In the trolley. */
-  isTicked: z.boolean(),
+  isTicked: v.boolean(),
   /** The user has closed its shortage. */
-  hasEnough: z.boolean(),
+  hasEnough: v.boolean(),
 });
 
-export const quoteFields = z.object({
+export const quoteFields = v.object({
   label: text(MAX_LENGTH.label, 'Enter a store or brand'),
   packSize: number(QUANTITY),
   packPrice: number(MONEY),
   note: text(MAX_LENGTH.note),
 });
-export const quoteRecord = z.object({ id, materialId: id, ...quoteFields.shape });
+export const quoteRecord = v.object({ id, materialId: id, ...quoteFields.entries });
+/** With whether to select the quote as it is saved. */
+export const quoteInput = v.object({ ...quoteFields.entries, selects: v.boolean() });
 
-export const purchaseFields = z.object({
+export const lineFields = v.object({
+  materialId: id,
+  quoteId: v.nullable(id),
+  packsBought: number(PACKS),
+  packSize: number(QUANTITY),
+  linePrice: v.nullable(number(MONEY)),
+});
+export const lineRecord = v.object({ id, batchId: id, ...lineFields.entries });
+
+export const purchaseFields = v.object({
   /** A return's amount and packs are stored positive too. */
-  kind: z.enum(['purchase', 'return']),
-  date: z.iso.date('Choose a date'),
+  kind: v.picklist(['purchase', 'return']),
+  date: v.custom<string>(
+    (value) => typeof value === 'string' && value.length === 10 && isDay(value),
+    'Choose a date',
+  ),
   store: text(MAX_LENGTH.store),
   amountPaid: number(MONEY),
   note: text(MAX_LENGTH.note),
 });
-export const purchaseRecord = z.object({ id, projectId: id, ...purchaseFields.shape });
-
-export const lineFields = z.object({
-  materialId: id,
-  quoteId: z.nullable(id),
-  packsBought: number(PACKS),
-  packSize: number(QUANTITY),
-  linePrice: z.nullable(number(MONEY)),
+export const purchaseRecord = v.object({ id, projectId: id, ...purchaseFields.entries });
+/** With its lines, each of which can say "I have enough" on a return. */
+export const purchaseInput = v.object({
+  ...purchaseFields.entries,
+  lines: v.array(v.object({ ...lineFields.entries, hasEnough: v.boolean() })),
 });
-export const lineRecord = z.object({ id, batchId: id, ...lineFields.shape });
 
-export const photoRecord = z.object({
+const ownerEntries = { ownerType: v.picklist(['material', 'batch']), ownerId: id };
+
+/** A photo apart from its owner, as a form holds it before the first save. */
+export const photo = v.object({
   id,
-  ownerType: z.enum(['material', 'batch']),
-  ownerId: id,
-  fileName: z.string(),
+  fileName: v.string(),
   width: pixels,
   height: pixels,
   createdAt: instant,
 });
-
-/** A photo apart from its owner, as a form holds it before the first save. */
-export const photo = z.omit(photoRecord, { ownerType: true, ownerId: true });
-
+export const photoRecord = v.object({ ...photo.entries, ...ownerEntries });
 /** A material or a purchase, saved or not. */
-export const photoOwner = z.extend(z.pick(photoRecord, { ownerType: true, ownerId: true }), {
-  projectId: id,
-});
-
-export const quoteInput = z.extend(quoteFields, { selects: z.boolean() });
-export const purchaseInput = z.extend(purchaseFields, {
-  lines: z.array(z.extend(lineFields, { hasEnough: z.boolean() })),
-});
+export const photoOwner = v.object({ ...ownerEntries, projectId: id });
 
 /** The value as the schema reads it. Refuses with the first fault. */
-export function checked<Schema extends z.ZodMiniType>(
+export function checked<Schema extends v.GenericSchema>(
   schema: Schema,
-  value: z.input<Schema>,
-): z.output<Schema> {
-  const result = schema.safeParse(value);
-  if (!result.success) throw new Refusal(result.error.issues[0]?.message);
-  return result.data;
+  value: v.InferInput<Schema>,
+): v.InferOutput<Schema> {
+  const result = v.safeParse(schema, value);
+  if (!result.success) throw new Refusal(result.issues[0].message);
+  return result.output;
 }

@@ -1,3 +1,4 @@
+import { parse } from 'valibot';
 import { createStore } from 'zustand';
 import type { Folder } from '@/device/files';
 import type { Draft, FormSubject, Picking, Unfinished } from '@/planning/drafts';
@@ -18,7 +19,7 @@ export type Drafts = Awaited<ReturnType<typeof openDrafts>>;
 
 async function readUnfinished(folder: Folder): Promise<Unfinished> {
   if ((await folder.size(FILE)) === null) return NOTHING;
-  return unfinished.parse(JSON.parse(await folder.readText(FILE)));
+  return parse(unfinished, JSON.parse(await folder.readText(FILE)));
 }
 
 /**

@@ -70,6 +70,8 @@ export const fonts = {
   bold: 'Inter_700Bold',
 };
 
+export const ICON_FONT = 'WholepackIcons';
+
 /** Size and line height, in points at the normal text size. */
 export const textSizes = {
   micro: [12, 16],
@@ -85,7 +87,10 @@ export const textSizes = {
 } as const;
 
 /** Sizes with no line height of their own: one would put an input's text off centre on iOS. */
-export const bareTextSizes = { ring: 11, pill: 14, field: 16, count: 18, amount: 38 };
+export const bareTextSizes = { pill: 14, field: 16, count: 18 };
+
+/** Sizes that do not grow with the user's text size: in a ring or a bullet, or large already. */
+export const fixedTextSizes = { ring: 11, bullet: 13, amount: 38 };
 
 /** The most room that this many digits take at a font size, in any weight. */
 export const digitsWidth = (count: number, fontSize: number): number => count * fontSize * 0.65;

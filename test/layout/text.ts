@@ -5,7 +5,7 @@ import { fonts } from '@/theme/tokens';
 
 const faces = Object.fromEntries(
   Object.values(fonts).map((family) => {
-    const file = require.resolve(`@expo-google-fonts/inter/${family.slice(6)}/${family}.ttf`);
+    const file = `src/theme/fonts/${family}.ttf`;
     return [family, parse(new Uint8Array(readFileSync(file)).buffer)];
   }),
 );

@@ -5,7 +5,7 @@ import type { PurchaseKind } from '@/planning/ledger';
 import { currencySymbol, formatMoney } from '@/planning/wording/format';
 import { moreOrLess } from '@/planning/wording/phrases';
 import { describeLinePrices, PURCHASE_WORDS } from '@/planning/wording/purchases';
-import { bareTextSizes, COLUMN_WIDTH, digitsWidth } from '@/theme/tokens';
+import { COLUMN_WIDTH, digitsWidth, fixedTextSizes } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import { NumberMessage, SumResult } from '../numbers/NumberMessage';
 import { useNumberField } from '../numbers/useNumberField';
@@ -17,8 +17,6 @@ import { Icon } from '../ui/Icon';
 import { Caption, Text } from '../ui/Text';
 
 const MARGINS = 72;
-/** The size is chosen for an amount this long, so that it seldom changes while one is typed. */
-const USUAL_LENGTH = 6;
 
 interface AmountPaidProps {
   form: Form<PurchaseValues>;
@@ -43,22 +41,28 @@ export function AmountPaid({ form, kind, lines, estimate, currency, autoFocus }:
   const difference = paid === undefined ? undefined : estimate?.amount.neg().plus(paid);
   const linePrices = describeLinePrices(lines, paid, kind, currency);
   const symbol = currencySymbol(currency);
-  const { width, fontScale } = useWindowDimensions();
-  const length = symbol.length + Math.max(USUAL_LENGTH, field.input.value.length);
+  const { width } = useWindowDimensions();
   const isLong =
-    digitsWidth(length, bareTextSizes.amount * fontScale) > Math.min(width, COLUMN_WIDTH) - MARGINS;
+    digitsWidth(symbol.length + field.input.value.length, fixedTextSizes.amount) >
+    Math.min(width, COLUMN_WIDTH) - MARGINS;
   return (
     <View className={`rounded-card bg-card ${edgeOf(field.isFocused, !!field.fault)}`}>
       <View className="gap-1 px-3.5 py-2.5">
         <Caption weight="semibold">{PURCHASE_WORDS[kind].amount}</Caption>
         <View className="flex-row items-center gap-2">
-          <Text size={isLong ? 'heading' : 'display'} weight="bold" color="muted">
+          <Text
+            size={isLong ? 'heading' : 'amount'}
+            allowFontScaling={isLong}
+            weight="bold"
+            color="muted"
+          >
             {symbol}
           </Text>
           <GrowingInput
             {...field.input}
             aria-invalid={!!field.fault}
             autoFocus={autoFocus}
+            allowFontScaling={isLong}
             placeholder={field.fault ? '' : '0.00'}
             placeholderTextColor={palette.edge}
             className={`min-h-12 font-bold ${isLong ? 'py-3.25 text-count' : 'py-0 text-amount'}`}

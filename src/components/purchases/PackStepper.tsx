@@ -35,6 +35,7 @@ export function PackStepper({
         {/* An input does not grow with its text, so an unseen copy of the text gives it its width. */}
         <Text
           aria-hidden
+          isNumber
           size="heading"
           weight="semibold"
           numberOfLines={1}

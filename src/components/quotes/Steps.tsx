@@ -15,14 +15,14 @@ export function Steps({ steps, firstNumber }: StepsProps) {
       {steps.map(({ title, working, result, note, tip }, index) => (
         <View key={title} className="gap-2 py-3">
           <View accessible className="flex-row gap-3">
-            <View className="h-text-xs w-text-xs items-center justify-center rounded-full bg-accent-tint">
-              <Caption weight="bold" color="accent">
+            <View className="h-7 w-7 items-center justify-center rounded-full bg-accent-tint">
+              <Text size="bullet" weight="bold" color="accent" allowFontScaling={false}>
                 {firstNumber + index}
-              </Caption>
+              </Text>
             </View>
             <View className="flex-1 gap-0.5">
               <Text weight="semibold">{title}</Text>
-              <Text size="heading" maxFontSizeMultiplier={1.75}>
+              <Text size="heading">
                 {working}{' '}
                 <Span weight="bold" color="accent">
                   {result}

@@ -6,7 +6,8 @@ import { Text, type TextProps } from './Text';
 const MARGINS = 132;
 const SMALLER = ['heading', 'row', 'label'] as const;
 
-interface AmountProps extends Pick<TextProps, 'size' | 'weight' | 'color'> {
+interface AmountProps extends Pick<TextProps, 'weight' | 'color'> {
+  size?: 'row' | 'heading' | 'figure' | 'total';
   children: string;
 }
 
@@ -18,6 +19,7 @@ export function Amount({ size = 'row', weight = 'bold', color, children }: Amoun
   const fitting = [size, ...SMALLER].find((name) => mostScale(name) >= 1) ?? 'micro';
   return (
     <Text
+      isNumber
       size={fitting}
       weight={weight}
       color={color}

@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
-import type { ColorName } from '@/theme/tokens';
+import { Text, View } from 'react-native';
+import icons from '@/theme/icons.json';
+import { ICON_FONT, type ColorName } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import { TONES, type Tone } from './tones';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof icons;
 
 interface IconProps {
   name: IconName;
@@ -15,7 +15,15 @@ interface IconProps {
 /** Always decoration: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 20, color = 'ink' }: IconProps) {
   const palette = usePalette();
-  return <Ionicons aria-hidden name={name} size={size} color={palette[color]} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={{ fontFamily: ICON_FONT, fontSize: size, color: palette[color], userSelect: 'none' }}
+    >
+      {String.fromCodePoint(icons[name])}
+    </Text>
+  );
 }
 
 interface RoundIconProps {

@@ -18,7 +18,7 @@ export function Stat({ label, value, look = 'plain' }: StatProps) {
   return (
     <View accessible className={`max-w-full ${box}`}>
       <Caption color={labelColor}>{label}</Caption>
-      <Text size="row" weight="semibold" color={color}>
+      <Text isNumber size="row" weight="semibold" color={color}>
         {value}
       </Text>
     </View>

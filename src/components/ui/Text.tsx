@@ -14,7 +14,8 @@ const SIZES = {
   figure: 'text-figure',
   total: 'text-total',
   title: 'text-title',
-  display: 'text-display',
+  bullet: 'text-bullet',
+  amount: 'text-amount',
 };
 
 const WEIGHTS = { regular: 'font-regular', semibold: 'font-semibold', bold: 'font-bold' };
@@ -40,6 +41,8 @@ export interface TextProps extends Omit<NativeTextProps, 'style'> {
   size?: keyof typeof SIZES;
   weight?: keyof typeof WEIGHTS;
   color?: TextColor;
+  /** Gives it tabular figures. Words go without, as those widen the hyphen. */
+  isNumber?: boolean;
 }
 
 /** All text. In a row it wraps rather than overflows. */
@@ -47,13 +50,14 @@ export function Text({
   size = 'body',
   weight = 'regular',
   color = 'ink',
+  isNumber,
   className = '',
   ...props
 }: TextProps) {
   return (
     <NativeText
       className={`min-w-0 max-w-full shrink ${SIZES[size]} ${WEIGHTS[weight]} ${COLORS[color]} ${className}`}
-      style={TABULAR}
+      style={isNumber ? TABULAR : undefined}
       {...props}
     />
   );

@@ -1,4 +1,4 @@
-import type { ZodMiniType } from 'zod/mini';
+import type { GenericSchema } from 'valibot';
 import type { DecimalMark, FieldRule } from './fieldRules';
 import { fieldText, readNumber } from './readNumber';
 
@@ -12,7 +12,7 @@ export interface FormReader<Values, Input> {
   /** What the form holds when it opens. */
   start(mark: DecimalMark): Values;
   /** The schema that storage checks too. */
-  schema: ZodMiniType<Input>;
+  schema: GenericSchema<unknown, Input>;
   /** Reads each number. One that cannot be read is undefined, which the schema refuses. */
   read(values: Values, mark: DecimalMark): Record<keyof Input, unknown>;
   /** Mends a draft's references to records that have gone since it was typed. */

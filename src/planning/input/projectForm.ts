@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { Project, ProjectInput } from '../records';
 import { projectFields } from '../schemas';
 import { currencyName } from './currencies';
@@ -21,10 +21,12 @@ export const projectForm = (
     currencyCode: saved?.currencyCode ?? usualCurrency,
     ...fieldTexts(saved, projectRules(''), mark),
   }),
-  schema: z.extend(projectFields, {
-    currencyCode: projectFields.shape.currencyCode.check(
-      z.refine(
-        (code) => code === saved?.currencyCode || currencyName(code),
+  schema: v.object({
+    ...projectFields.entries,
+    currencyCode: v.pipe(
+      projectFields.entries.currencyCode,
+      v.check(
+        (code) => code === saved?.currencyCode || !!currencyName(code),
         'Enter a known currency code, such as EUR',
       ),
     ),

@@ -1,8 +1,6 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
-import * as z from 'zod/mini';
 import type { Form } from '@/components/ui/form/useField';
 import { confirm } from '@/components/ui/sheet/dialogs';
 import { showToast } from '@/components/ui/toast';
@@ -11,6 +9,7 @@ import { useStack } from '@/navigation/routes';
 import { resumedValues, type FormSubject } from '@/planning/drafts';
 import type { FormReader } from '@/planning/input/form';
 import { useRuntime } from '@/store/hooks';
+import { resolverFor } from './resolver';
 import { nounOf } from './subjects';
 import { useDraft } from './useDraft';
 
@@ -70,12 +69,7 @@ export function useEditor<Values extends FieldValues, Input>(
   >({
     mode: 'all',
     defaultValues: start as DefaultValues<Values>,
-    resolver: standardSchemaResolver(
-      z.pipe(
-        z.transform<Values, unknown>((values) => reader.read(values, decimalMark)),
-        reader.schema,
-      ),
-    ),
+    resolver: resolverFor(reader, decimalMark),
   });
   const { isChanged, dropDraft } = useDraft(subject, initial, { getValues, subscribe });
 

@@ -15,10 +15,8 @@ import { describeEffect, describeLinePrices } from '@/planning/wording/purchases
 import { aJob, aProject, aQuote, plain, quotesOf } from '../../support/inputs';
 
 function read(reader, values) {
-  const { data, error } = reader.schema.safeParse(
-    reader.read({ ...reader.start('.'), ...values }, '.'),
-  );
-  return data ?? error.issues[0].message;
+  const result = resolverFor(reader, '.')({ ...reader.start('.'), ...values });
+  return Object.values(result.errors)[0]?.message ?? result.values;
 }
 
 describe('the project form', () => {

@@ -9,7 +9,12 @@ import { TABULAR } from '../Text';
 export function GrowingInput({ className, ...input }: ComponentProps<typeof TextInput>) {
   return (
     <View className="min-w-11 flex-1">
-      <NativeText aria-hidden className={`opacity-0 ${className}`} style={TABULAR}>
+      <NativeText
+        allowFontScaling={input.allowFontScaling}
+        aria-hidden
+        className={`opacity-0 ${className}`}
+        style={TABULAR}
+      >
         {input.value || '0'}
       </NativeText>
       <TextInput
