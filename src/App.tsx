@@ -1,7 +1,7 @@
 import './theme/global.css';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -63,14 +63,19 @@ function Stage({ device, startup }: StageProps) {
   );
 }
 
+/** The database and the fonts load on other threads, so both are asked for before anything is drawn. */
 export function App({ device }: AppProps) {
   const startup = useStartup(device);
-  const [hasContinued, setHasContinued] = useState(false);
   const hasFonts = useAppFonts();
+  const hasAsked = useDeferredValue(true, false);
   useEffect(() => {
     if (hasFonts) hideSplash();
   }, [hasFonts]);
+  return hasAsked && <Shell device={device} startup={startup} hasFonts={hasFonts} />;
+}
 
+function Shell({ device, startup, hasFonts }: StageProps & { hasFonts: boolean }) {
+  const [hasContinued, setHasContinued] = useState(false);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>

@@ -3,6 +3,8 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { clearSheets } from './components/ui/sheet/sheetStore';
 import type { Device } from './device/device';
 import { DamagedData } from './device/failures';
+import { isActive } from './planning/lifecycle';
+import { latestProjects, PROJECTS_IN_VIEW } from './store/projectStore';
 import { startRuntime, type Runtime } from './store/runtime';
 
 /** By then the first screen has been drawn. */
@@ -13,6 +15,14 @@ export type Startup =
   | { status: 'ready'; runtime: Runtime }
   | { status: 'damaged'; retry: () => void }
   | { status: 'failed'; error: unknown; retry: () => void };
+
+/** The projects at the top of the list are read behind Welcome, so that it is drawn once, with its figures. */
+function loadFirstInList({ store, actions }: Runtime) {
+  const first = latestProjects(store.getState().projects)
+    .filter(isActive)
+    .slice(0, PROJECTS_IN_VIEW);
+  return Promise.all(first.map(({ id }) => actions.loadProject(id)));
+}
 
 function launch(device: Device): StoreApi<Startup> {
   const state = createStore<Startup>(() => ({ status: 'starting' }));
@@ -40,6 +50,7 @@ function launch(device: Device): StoreApi<Startup> {
     const started = await startRuntime(device, handleDamage);
     runtime = started;
     if (checksFirst) await started.check();
+    await loadFirstInList(started);
     show({ status: 'ready', runtime: started });
     setTimeout(() => started.check().then(started.tidy, () => undefined), CHECK_AFTER_MS);
   }

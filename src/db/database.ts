@@ -16,6 +16,7 @@ export interface Reader {
 /** What a service needs to write. Only `Database.write` hands one out. */
 export interface Transaction extends Reader {
   db: Reader['db'] & Pick<SqliteRemoteDatabase, 'insert' | 'update' | 'delete' | 'run'>;
+  query: SqlConnection['query'];
   newId(): string;
   /** When the transaction began, as an ISO instant. */
   now: string;
@@ -96,7 +97,7 @@ export async function openDatabase(
     write: (work) =>
       whileSound(() =>
         inTransaction(connection, () =>
-          work({ db, queries, newId, now: new Date().toISOString() }),
+          work({ db, queries, query: connection.query, newId, now: new Date().toISOString() }),
         ),
       ),
   };

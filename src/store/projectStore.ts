@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { newestFirst } from '@/planning/lists';
 import type { ProjectPlan } from '@/planning/projectPlan';
 import type { Project } from '@/planning/records';
 import { keepUnchanged } from './keepUnchanged';
@@ -11,6 +12,13 @@ export interface ProjectState {
 }
 
 export type ProjectStore = StoreApi<ProjectState>;
+
+/** How many rows of the project list a phone shows at once. */
+export const PROJECTS_IN_VIEW = 5;
+
+/** The most recently changed first. */
+export const latestProjects = (projects: readonly Project[]): Project[] =>
+  newestFirst(projects, ({ updatedAt }) => updatedAt);
 
 export const freshState = (projects: Project[]): ProjectState => ({ projects, plans: new Map() });
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import type { PurchaseValues } from '@/planning/input/purchaseForm';
 import type { PurchaseKind } from '@/planning/ledger';
@@ -12,6 +12,7 @@ import { TextButton } from '../ui/TextButton';
 
 /** Drawing hundreds of lines at once would stall the form. */
 const LINES_AT_A_TIME = 20;
+const LINES_IN_VIEW = 4;
 
 interface PurchaseLinesProps {
   form: Form<PurchaseValues>;
@@ -27,6 +28,8 @@ export function PurchaseLines({ form, kind, count, sought, renderLine }: Purchas
   const { errors } = useFormState({ control: form.control, name: 'lines' });
   const [limit, setLimit] = useState(LINES_AT_A_TIME);
   const folded = count - limit;
+  // Of many new lines, those that are off the screen are drawn a moment later.
+  const drawn = Math.min(count, Math.max(useDeferredValue(count, 0), folded) + LINES_IN_VIEW);
   const words = PURCHASE_WORDS[kind];
   return (
     <Section title={words.lines}>
@@ -44,7 +47,7 @@ export function PurchaseLines({ form, kind, count, sought, renderLine }: Purchas
           />
         )}
         {Array.from(
-          { length: count },
+          { length: drawn },
           (_, index) =>
             (index >= folded || index === sought || !!errors.lines?.[index]) && renderLine(index),
         )}

@@ -13,17 +13,19 @@ interface AmountProps extends Pick<TextProps, 'weight' | 'color'> {
 
 /** The price that ends a row. It stays at the right on a line of its own too, and shrinks rather than break. */
 export function Amount({ size = 'row', weight = 'bold', color, children }: AmountProps) {
-  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - MARGINS;
+  const { width } = useWindowDimensions();
+  const room = Math.min(width, COLUMN_WIDTH) - MARGINS;
   const mostScale = (name: keyof typeof textSizes) =>
     room / digitsWidth(children.length, textSizes[name][0]);
   const fitting = [size, ...SMALLER].find((name) => mostScale(name) >= 1) ?? 'micro';
+  const scale = mostScale(fitting);
   return (
     <Text
       isNumber
       size={fitting}
       weight={weight}
       color={color}
-      maxFontSizeMultiplier={Math.max(1, mostScale(fitting))}
+      maxFontSizeMultiplier={Math.max(1, scale)}
       className="ml-auto"
     >
       {children}

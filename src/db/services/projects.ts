@@ -6,13 +6,15 @@ import { Refusal } from '@/planning/Refusal';
 import { checked, projectFields } from '@/planning/schemas';
 import { columns } from '../columns';
 import type { Reader, Transaction } from '../database';
+import { recordsFrom } from '../rows';
 import { projects } from '../schema';
 import { beginChange, found } from './guards';
 import { hasPurchases } from './purchases';
 import { insertRecords } from './records';
 
 /** In order of entry. */
-export const readProjects = ({ queries }: Reader): Promise<Project[]> => queries.projects.all();
+export const readProjects = async ({ queries }: Reader): Promise<Project[]> =>
+  recordsFrom(columns.projects, await queries.projects.values());
 
 async function readProject({ db }: Reader, id: string): Promise<Project> {
   return found(

@@ -3,9 +3,9 @@ import type { LineInput, PurchaseInput } from '@/planning/records';
 import { Refusal } from '@/planning/Refusal';
 import { checked, lineFields, purchaseFields } from '@/planning/schemas';
 import type { Reader, Transaction } from '../database';
+import { insertRows } from '../rows';
 import { lines, materials, projects, purchases, quotes } from '../schema';
 import { beginChange, found } from './guards';
-import { insertRows } from './records';
 
 /** A project's purchases, or just the one with this id. */
 const purchasesIn = (projectId: string, id?: string) =>

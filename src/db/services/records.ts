@@ -1,21 +1,10 @@
 import { count, sql } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Counts, Records } from '@/planning/records';
 import { columns } from '../columns';
 import type { Reader, Transaction } from '../database';
-import { purchases, photos, lines, materials, projects, quotes } from '../schema';
-
-const ROWS_PER_STATEMENT = 500;
-
-export async function insertRows<Table extends SQLiteTable>(
-  { db }: Transaction,
-  table: Table,
-  rows: Table['$inferInsert'][],
-): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await db.insert(table).values(rows.slice(start, start + ROWS_PER_STATEMENT));
-  }
-}
+import { insertRows, recordsFrom } from '../rows';
+import { lines, materials, photos, projects, purchases, quotes } from '../schema';
 
 export async function insertRecords(tx: Transaction, records: Records): Promise<void> {
   // A material and its selected quote refer to each other, so references are checked at the commit.
@@ -29,13 +18,20 @@ export async function insertRecords(tx: Transaction, records: Records): Promise<
 }
 
 export async function readRecords({ db }: Reader): Promise<Records> {
+  async function all<Columns extends Record<string, SQLiteColumn>>(
+    selected: Columns,
+    table: SQLiteTable & { seq: SQLiteColumn },
+  ) {
+    const fields: Record<string, SQLiteColumn> = selected;
+    return recordsFrom(selected, await db.select(fields).from(table).orderBy(table.seq).values());
+  }
   return {
-    projects: await db.select(columns.projects).from(projects).orderBy(projects.seq),
-    materials: await db.select(columns.materials).from(materials).orderBy(materials.seq),
-    quotes: await db.select(columns.quotes).from(quotes).orderBy(quotes.seq),
-    batches: await db.select(columns.purchases).from(purchases).orderBy(purchases.seq),
-    lines: await db.select(columns.lines).from(lines).orderBy(lines.seq),
-    images: await db.select(columns.photos).from(photos).orderBy(photos.seq),
+    projects: await all(columns.projects, projects),
+    materials: await all(columns.materials, materials),
+    quotes: await all(columns.quotes, quotes),
+    batches: await all(columns.purchases, purchases),
+    lines: await all(columns.lines, lines),
+    images: await all(columns.photos, photos),
   };
 }
 

@@ -14,10 +14,11 @@ import { Caption, Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { ScreenProps } from '@/navigation/routes';
 import { isActive } from '@/planning/lifecycle';
-import { newestFirst } from '@/planning/lists';
 import type { Project } from '@/planning/records';
 import { useLazyPlan, useProjects } from '@/store/hooks';
+import { latestProjects, PROJECTS_IN_VIEW } from '@/store/projectStore';
 import { DraftBanner } from '../editor/DraftBanner';
+import { useFormPreload } from '../editor/useFormPreload';
 import { usePhotoRecovery } from '../photos/photoCommands';
 import { useProjectCommands } from './useProjectCommands';
 
@@ -32,7 +33,7 @@ const ProjectRow = memo(function ProjectRow({ project }: { project: Project }) {
 });
 
 export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
-  const projects = newestFirst(useProjects(), (project) => project.updatedAt);
+  const projects = latestProjects(useProjects());
   const lists = {
     Active: projects.filter(isActive),
     Archived: projects.filter((project) => !isActive(project)),
@@ -40,6 +41,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
   const [tab, setTab] = useState<keyof typeof lists>('Active');
 
   usePhotoRecovery();
+  useFormPreload();
 
   function handleNew() {
     setTab('Active');
@@ -94,7 +96,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
           key={tab}
           data={lists[tab]}
           renderItem={({ item }) => <ProjectRow project={item} />}
-          initialNumToRender={6}
+          initialNumToRender={PROJECTS_IN_VIEW}
           windowSize={3}
           contentContainerClassName={`grow gap-2.5 px-4 ${lists[tab].length > 0 ? 'pb-24' : 'pb-2'}`}
           ListHeaderComponent={DraftBanner}

@@ -65,9 +65,8 @@ export function useProjectCommands() {
     attempt('Could not copy the project', async () => {
       const projectId = await actions.copyProject(id);
       showToast('Project copied');
-      navigation.reset({
-        routes: [{ name: 'Projects' }, { name: 'Project', params: { projectId } }],
-      });
+      navigation.popTo('Projects');
+      navigation.push('Project', { projectId });
     });
 
   const remove = (plan: ProjectPlan) =>

@@ -12,6 +12,7 @@ import {
 import { quoteForm } from '@/planning/input/quoteForm';
 import { planWithout } from '@/planning/projectPlan';
 import { describeEffect, describeLinePrices } from '@/planning/wording/purchases';
+import { resolverFor } from '@/screens/editor/resolver';
 import { aJob, aProject, aQuote, plain, quotesOf } from '../../support/inputs';
 
 function read(reader, values) {
