@@ -1,5 +1,5 @@
-import { deleteDatabaseAsync } from 'expo-sqlite';
 import countryToCurrency from 'country-to-currency';
+import { deleteDatabaseAsync } from 'expo-sqlite';
 import { showToast } from '@/components/ui/toast';
 import type { Device } from '@/device/device';
 import { expoCrypto } from '@/device/expo/crypto';

@@ -1,5 +1,5 @@
 import { getTableColumns } from 'drizzle-orm';
-import { purchases, photos, lines, materials, projects, quotes } from './schema';
+import { lines, materials, photos, projects, purchases, quotes } from './schema';
 
 const withoutSeq = <Columns extends { seq: unknown }>({ seq, ...rest }: Columns) => rest;
 const { materialId, batchId, ...photoColumns } = getTableColumns(photos);

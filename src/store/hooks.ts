@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, useDeferredValue, useEffect, useState } from 'react';
+import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { MaterialFigures } from '@/planning/materialFigures';
 import { findFigures, type ProjectPlan } from '@/planning/projectPlan';
@@ -15,11 +15,28 @@ export function useRuntime(): Runtime {
   return runtime;
 }
 
-/** A covered screen catches up once the one in view has been drawn. */
+/** By then the screen in view has been drawn, and no swipe has uncovered another. */
+const CATCH_UP_AFTER_MS = 300;
+
+/** A covered screen follows the store a moment later, or as it comes back into view. */
 function useProjectState<T>(select: (state: ProjectState) => T): T {
-  const value = useStore(useRuntime().store, select);
-  const deferred = useDeferredValue(value);
-  return useIsFocused() ? value : deferred;
+  const { store } = useRuntime();
+  const isFocused = useIsFocused();
+
+  function subscribe(notify: () => void) {
+    if (isFocused) return store.subscribe(notify);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = store.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(notify, CATCH_UP_AFTER_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }
+
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
 }
 
 /** In order of entry. */
@@ -27,8 +44,8 @@ export function useProjects(): Project[] {
   return useProjectState((state) => state.projects);
 }
 
-export function useLoadedPlan(projectId: string | undefined): ProjectPlan | undefined {
-  return useProjectState((state) => (projectId ? state.plans.get(projectId) : undefined));
+function useLoadedPlan(projectId: string): ProjectPlan | undefined {
+  return useProjectState((state) => state.plans.get(projectId));
 }
 
 /** Reads the project's contents if nothing has yet. Undefined until they are there. */
@@ -57,7 +74,7 @@ export function usePlan(projectId: string): ProjectPlan {
   return useLastKnown(useLoadedPlan(projectId));
 }
 
-/** For a form that sets what is typed against the plan, which its own save would count twice. */
+/** For a form, which its own save must not change: a quote would become its own rival. */
 export function usePlanOnOpening(projectId: string): ProjectPlan {
   const { store } = useRuntime();
   const [plan] = useState(() => store.getState().plans.get(projectId));
@@ -70,15 +87,21 @@ export function useMaterialFigures(plan: ProjectPlan, materialId: string): Mater
 
 const NO_PHOTOS: Photo[] = [];
 
+const anyPhotosOf = (owner?: { photos: Photo[] }) =>
+  owner?.photos.length ? owner.photos : undefined;
+
 /** Its saved photos or, until its first save, those that its form holds. */
 export function usePhotos({ projectId, ownerType, ownerId }: PhotoOwner): Photo[] {
-  const plan = usePlan(projectId);
+  const saved = useProjectState(({ plans }) => {
+    const plan = plans.get(projectId);
+    const owner =
+      ownerType === 'material'
+        ? plan && findFigures(plan, ownerId)?.material
+        : plan?.purchases.find(({ id }) => id === ownerId);
+    return anyPhotosOf(owner);
+  });
   const drafted = useStore(useRuntime().drafts.state, ({ draft }) =>
-    draft?.id === ownerId && draft.photos.length > 0 ? draft.photos : NO_PHOTOS,
+    draft?.id === ownerId ? anyPhotosOf(draft) : undefined,
   );
-  const saved =
-    ownerType === 'material'
-      ? findFigures(plan, ownerId)?.material
-      : plan.purchases.find(({ id }) => id === ownerId);
-  return saved?.photos ?? drafted;
+  return saved ?? drafted ?? NO_PHOTOS;
 }

@@ -1,5 +1,5 @@
-import { Keyboard } from 'react-native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { App } from '@/App';
 import { fakeDevice } from '../fakes/device';
 import { fakePages } from '../fakes/pages';

@@ -1,5 +1,5 @@
 import { Cancelled } from '@/backup/job';
-import { unwatched, startApp, startWithHousehold } from '../support/app';
+import { startApp, startWithHousehold, unwatched } from '../support/app';
 
 afterEach(() => jest.useRealTimers());
 

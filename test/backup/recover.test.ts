@@ -2,10 +2,10 @@ import { readFileSync } from 'node:fs';
 import { LIMITS } from '@/backup/format';
 import household from '../fixtures/format-1.backup.json';
 import {
-  unwatched,
   startApp,
   startWithBathroom,
   startWithHousehold,
+  unwatched,
   withoutDate,
 } from '../support/app';
 

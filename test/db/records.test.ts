@@ -1,9 +1,9 @@
 import { openDatabase } from '@/db/database';
 import { deleteProject } from '@/db/services/projects';
 import { insertRecords, readRecords } from '@/db/services/records';
-import household from '../fixtures/format-1.backup.json';
 import { nodeCrypto } from '../fakes/crypto';
 import { memorySqlite } from '../fakes/sqlite';
+import household from '../fixtures/format-1.backup.json';
 import { inSchema2 } from '../support/inputs';
 
 const { formatVersion, appSchema, exportedAt, ...lists } = household;

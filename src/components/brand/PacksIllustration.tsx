@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { decimal } from '@/planning/decimal';
 import { PackBar } from '../quotes/PackBar';
-import { View } from 'react-native';
 
 const NEEDED = decimal(25.3);
 const SMALL_PACKS = { packs: 6, held: decimal(30) };

@@ -38,8 +38,10 @@ export function PurchaseFields({ form, kind, plan, saved, from, atMaterial }: Pu
   const currency = plan.project.currencyCode;
   const scroll = useFormScroll();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
+  const watched = useWatch({ control: form.control, name: 'lines' });
+  // The watched value trails an added or a removed line by a frame.
   const lines = readLines(
-    useWatch({ control: form.control, name: 'lines' }),
+    watched.length === fields.length ? watched : form.getValues('lines'),
     plan,
     form.decimalMark,
   );

@@ -1,8 +1,7 @@
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyTargetContext, SumKeys, type KeyTarget } from '@/components/numbers/SumKeys';
 import { Announced } from '@/components/ui/Announced';

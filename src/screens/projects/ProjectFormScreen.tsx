@@ -1,16 +1,18 @@
+import { useState } from 'react';
 import { ProjectFields } from '@/components/projects/ProjectFields';
 import type { ScreenProps } from '@/navigation/routes';
 import { projectForm } from '@/planning/input/projectForm';
-import { useLoadedPlan, useProjects, useRuntime } from '@/store/hooks';
+import { useRuntime } from '@/store/hooks';
 import { EditorScreen } from '../editor/EditorScreen';
 import { useRecordId } from '../editor/subjects';
 import { useEditor } from '../editor/useEditor';
 
 export function ProjectFormScreen({ route, navigation }: ScreenProps<'ProjectForm'>) {
   const [projectId] = useRecordId(route.params.projectId);
-  const { actions, device } = useRuntime();
-  const plan = useLoadedPlan(projectId);
-  const usualCurrency = useProjects().at(-1)?.currencyCode ?? device.regionCurrency() ?? '';
+  const { actions, device, store } = useRuntime();
+  const [{ projects, plans }] = useState(store.getState);
+  const plan = plans.get(projectId);
+  const usualCurrency = projects.at(-1)?.currencyCode ?? device.regionCurrency() ?? '';
 
   const editor = useEditor({
     subject: { kind: 'project', id: projectId, isNew: !plan, projectId },
