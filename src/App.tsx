@@ -45,8 +45,9 @@ function Stage({ device, startup }: StageProps) {
       </View>
     );
   }
-  if (startup.status === 'damaged')
+  if (startup.status === 'damaged') {
     return <DamagedScreen device={device} onRestart={startup.retry} />;
+  }
   if (startup.status === 'failed') {
     return (
       <FailureScreen

@@ -38,8 +38,9 @@ async function storePhoto(content: object, library: PhotoLibrary): Promise<strin
 }
 
 function refusePast(limit: number, amount: number, what: string): void {
-  if (amount > limit)
+  if (amount > limit) {
     throw new Refusal(`${NOT_A_BACKUP} It has more than ${formatExact(limit)} ${what}.`);
+  }
 }
 
 /** Stops at JSON that no backup resembles, before it has cost much time or memory. */
@@ -52,8 +53,9 @@ function checkShape(json: JsonSplitter): void {
     json.mostSyntax,
     'characters of numbers and punctuation in one record',
   );
-  if (json.held > LIMITS.recordText)
+  if (json.held > LIMITS.recordText) {
     throw new Refusal(json.key === 'images' ? PHOTO_TOO_LARGE : TOO_MUCH_TEXT);
+  }
 }
 
 /** No field of ours is a list or an object, so what is inside one is let go. Returns the number of fields. */

@@ -69,8 +69,9 @@ export function createSnapshots(database: Database, folder: Folder, crypto: Cryp
       const text = JSON.stringify({ appSchema: APP_SCHEMA, ...(await readRecords(tx)) });
       const name = `${tx.newId()}.${await hashOfText(text, crypto)}.json`;
       await folder.write(name, text, 'utf8');
-      if (!(await isAsWritten(name)))
+      if (!(await isAsWritten(name))) {
         throw new Refusal('Your present data could not be set aside safely.');
+      }
       await replaceSnapshot(tx, name);
     },
 

@@ -85,8 +85,9 @@ export async function openDatabase(
   async function check() {
     const findings = await connection.query('PRAGMA quick_check', []);
     // One value out of range is a fault of its record, which an export names.
-    if (findings.some(([finding]) => !/^(ok$|CHECK constraint)/.test(String(finding))))
+    if (findings.some(([finding]) => !/^(ok$|CHECK constraint)/.test(String(finding)))) {
       throw new DamagedData();
+    }
   }
 
   return {

@@ -103,8 +103,9 @@ export function createActions(
       change(material.projectId, (tx) => selectQuote(tx, material, id)),
     selectQuotes: (projectId: string, quotes: readonly Quote[]) =>
       change(projectId, async (tx) => {
-        for (const quote of quotes)
+        for (const quote of quotes) {
           await selectQuote(tx, { projectId, id: quote.materialId }, quote.id);
+        }
       }),
     deleteQuote: (material: Material, id: string) =>
       change(material.projectId, (tx) => deleteQuote(tx, material, id)),

@@ -49,8 +49,9 @@ function faulty(device, fails) {
         part[method] &&
         (async (...args) => {
           if (!fails(method, args)) return part[method](...args);
-          if (method === 'write' && args[1])
+          if (method === 'write' && args[1]) {
             await part.write(args[0], args[1].slice(0, args[1].length / 2), args[2]);
+          }
           throw new Error('injected');
         }),
     });

@@ -22,8 +22,9 @@ test('a sum is typed with digits and our keys alone, and tiles are priced per m�
   await app.fill({ Name: 'Wall tiles' });
   await app.tap('m²');
   await expect(app.field('Required quantity')).toBeFocused();
-  for (const sign of SUM.replaceAll(' ', ''))
+  for (const sign of SUM.replaceAll(' ', '')) {
     await (KEYS[sign] ? app.tap(KEYS[sign]) : page.keyboard.press(sign));
+  }
   await expect(app.field('Required quantity')).toHaveValue(SUM);
   await expect(app.text('= 19.37 m²')).toBeVisible();
   await app.tap('10%', 'Save', 'Add quote', app.role('tab', 'Per m²'));

@@ -53,8 +53,9 @@ export function measurerOf(node, fontScale) {
     measure(room) {
       let [lines, x, width] = [1, 0, 0];
       for (const word of words) {
-        if (x > 0 && x + word.width > room + 0.01 && (!isInput || multiline))
+        if (x > 0 && x + word.width > room + 0.01 && (!isInput || multiline)) {
           [lines, x] = [lines + 1, 0];
+        }
         width = Math.max(width, x + word.width);
         x += word.width + word.space;
       }

@@ -32,7 +32,7 @@ export function SumKeys({ keys, onKey }: KeyTarget) {
           aria-label={key.name}
           isRepeatable
           onPress={() => onKey(key)}
-          className="min-h-11 min-w-11 grow items-center justify-center rounded-field bg-thumb px-1.5 active:opacity-60"
+          className="min-h-11 min-w-11 grow items-center justify-center rounded-field bg-card px-1.5 active:opacity-60"
         >
           <Text
             size={/\w/.test(key.label) ? 'body' : 'figure'}

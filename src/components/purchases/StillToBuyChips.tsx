@@ -43,10 +43,11 @@ export function StillToBuyChips(props: StillToBuyChipsProps) {
   function handleAdd(figures: MaterialFigures) {
     const { material, choice } = figures;
     if (choice || material.quotes.length === 0) onAdd(lineFor(figures, choice?.quote));
-    else
+    else {
       choosePack({ material, currency: plan.project.currencyCode }, (pack) =>
         onAdd(lineWithPack(figures, pack)),
       );
+    }
   }
 
   const offers = plan.shortages.map((before): LineOffer => {

@@ -39,12 +39,13 @@ function itemsOf({ shortages }: ProjectPlan): Item[] {
 
 function Total({ plan }: { plan: ProjectPlan }) {
   const { cost, state, leftOut } = describeStillToBuy(plan);
-  if (!cost)
+  if (!cost) {
     return (
       <Text size="figure" weight="bold" className="pt-1">
         {state}
       </Text>
     );
+  }
   return (
     <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-3">
       <Figure>{cost}</Figure>

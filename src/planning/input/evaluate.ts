@@ -43,8 +43,9 @@ export function evaluate(tokens: readonly Token[], rule: FieldRule): Fraction {
     if (rest === '') return unfinishedText('Close the bracket');
     if (rest.startsWith(')')) return wrongText('A bracket is closed that was never opened');
     if (rest.startsWith('%')) return wrongText('Put a percentage after + or −, as in 19.90 − 10%');
-    if (tokens[at - 1]?.kind === '%')
+    if (tokens[at - 1]?.kind === '%') {
       return wrongText('Put brackets around the sum with the percentage');
+    }
     // `1 2` may be on its way to `1 200` or `1 2/3`.
     const isBegun = /^number( ÷( number)?)?$/.test(rest);
     return (isBegun ? unfinishedText : wrongText)('Put + − × or ÷ between the numbers');
@@ -58,10 +59,11 @@ export function evaluate(tokens: readonly Token[], rule: FieldRule): Fraction {
       if (!take(')')) throw unexpected();
       return inner;
     }
-    if (at > 1)
+    if (at > 1) {
       throw token
         ? wrongText('A number is missing from the sum')
         : unfinishedText('Finish the sum');
+    }
     const forNegative = token?.kind === '−' && faultIn(decimal(-1), rule);
     throw (token ? wrongText : unfinishedText)(forNegative || askForNumber(rule));
   }
@@ -80,8 +82,9 @@ export function evaluate(tokens: readonly Token[], rule: FieldRule): Fraction {
       const [part, next] = [tokens[at], tokens[at + 1]];
       if (part?.kind !== 'number') break;
       if (!next) throw unfinishedText(`Give ${part.spelling} its unit`);
-      if (next.kind !== 'unit' || next.unit.power !== power || next.unit.size >= last.unit.size)
+      if (next.kind !== 'unit' || next.unit.power !== power || next.unit.size >= last.unit.size) {
         break;
+      }
       amount = plus(amount, converted(part.amount, next.unit));
       last = next;
     }

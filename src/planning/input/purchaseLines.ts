@@ -117,13 +117,14 @@ export function estimateOf(
   const costs = lines.flatMap((line) => {
     if (!line.packsBought) return [];
     const paid = priced.get(packKey(line));
-    if (paid)
+    if (paid) {
       return divide(
         decimal(paid.linePrice ?? 0).times(line.packsBought),
         paid.packsBought,
         2,
         'nearest',
       );
+    }
     const quote = quotes.get(line.quoteId ?? '');
     return quote && quote.packSize === line.packSize
       ? decimal(quote.packPrice).times(line.packsBought)

@@ -96,11 +96,12 @@ export function tokenize(typedText: string, rule: FieldRule, mark: DecimalMark):
   function takeNumber(rest: string): number {
     const [feet = ''] = /^\d+['’‘′]/.exec(rest) ?? [];
     const [inches] = (feet && DASHED_INCHES.exec(rest.slice(feet.length))) || [];
-    if (inches)
+    if (inches) {
       ask(
         feet + inches,
         [' ', ' − '].map((joint) => feet + joint + inches.slice(1)),
       );
+    }
 
     // In 100/2/5 the second stroke divides.
     const numeral = (text[at - 1] !== '/' && readFraction(rest)) || readDecimal(rest, rule, mark);
@@ -142,10 +143,12 @@ export function tokenize(typedText: string, rule: FieldRule, mark: DecimalMark):
 export const spell = (tokens: readonly Token[], gap: string): string =>
   tokens
     .map((token, index) => {
-      if (token.kind === 'number')
+      if (token.kind === 'number') {
         return (tokens[index - 1]?.kind === 'unit' ? ' ' : '') + token.spelling;
-      if (token.kind === 'unit')
+      }
+      if (token.kind === 'unit') {
         return (/^[′″]/.test(token.unit.symbol) ? '' : ' ') + token.unit.symbol;
+      }
       return '()%'.includes(token.kind) ? token.kind : gap + token.kind + gap;
     })
     .join('');

@@ -13,8 +13,9 @@ export interface Finding {
 /** Paid against planned. While anything is short, unspent is not saved. */
 export function describeVariance({ project, totals, shortages }: ProjectPlan): Finding {
   const { variance, hasPlan } = totals;
-  if (!hasPlan)
+  if (!hasPlan) {
     return { text: isActive(project) ? NOTHING_PLANNED : 'Nothing was planned', mood: 'neutral' };
+  }
   if (variance.eq(0)) return { text: 'Exactly on plan', mood: 'neutral' };
   const amount = formatMoney(variance, project.currencyCode);
   if (variance.gt(0)) return { text: `${amount} over plan`, mood: 'bad' };
@@ -51,8 +52,9 @@ export const describeForecast = ({ project, totals }: ProjectPlan): Finding | nu
 export function describeStillToBuy({ project, totals, shortages }: ProjectPlan) {
   const unplanned = shortages.filter(({ isUnplanned }) => isUnplanned).length;
   const leftOut = unplanned > 0 ? `${formatExact(unplanned)} not planned` : undefined;
-  if (shortages.length > unplanned)
+  if (shortages.length > unplanned) {
     return { cost: formatMoney(totals.stillToBuy, project.currencyCode), leftOut };
+  }
   if (unplanned === 0) return { state: 'Nothing left to buy' };
   return totals.hasPlan
     ? { state: 'All that is planned is bought', leftOut }

@@ -134,10 +134,12 @@ export function verdictOnTyped(quote: Quote, figures: MaterialFigures, currency:
   }
 
   if (offer.packs === 0) return say('Nothing to buy', 'You already have enough');
-  if (isLeftover(offer))
+  if (isLeftover(offer)) {
     return say(`Takes ${formatExact(offer.packs)} free packs`, 'Enter a leftover as Already have');
-  if (!rival)
+  }
+  if (!rival) {
     return say(isFinishing ? 'To finish' : 'For this job', 'Nothing to compare it with yet');
+  }
 
   const { name } = wordsFor({ ...figures.material, quotes: [...others, quote] }, currency);
   const against = `${name(rival)}, ${isFinishing ? 'to finish' : 'for this job'}`;

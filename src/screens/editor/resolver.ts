@@ -13,7 +13,8 @@ export const resolverFor =
     const result = safeParse(reader.schema, reader.read(values, mark), { abortPipeEarly: true });
     if (result.success) return { values: result.output, errors: {} };
     const errors = {};
-    for (const issue of result.issues)
+    for (const issue of result.issues) {
       set(errors, getDotPath(issue) ?? 'root', { type: issue.type, message: issue.message });
+    }
     return { values: {}, errors };
   };

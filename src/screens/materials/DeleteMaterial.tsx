@@ -45,8 +45,9 @@ export function DeleteMaterial({ projectId, materialId, onDeleted }: DeleteMater
     const purchases = purchasesOf(plan.purchases, materialId);
     if (purchases.length > 0) {
       const purchaseId = await explainBlockedDelete(material, purchases);
-      if (purchaseId)
+      if (purchaseId) {
         navigation.navigate('Purchase', { projectId, purchaseId, atMaterial: materialId });
+      }
       return;
     }
     await attemptDelete({

@@ -125,8 +125,9 @@ test('each claim of a verdict is true of random quotes, with ties and free packs
         ? verdictOnFinishing(job.figures, 'EUR')
         : verdictOn(job.material, job.options, 'EUR');
 
-      if (purchase && detail)
+      if (purchase && detail) {
         expect(plain(detail)).toBe(`${byLabel[purchase.label].packs} × ${purchase.packSize} kg.`);
+      }
       for (const sentence of [headline, !purchase && detail].filter(Boolean).map(plain)) {
         const [pattern, isTrue] = CLAIMS.find(([claim]) => claim.test(sentence));
         expect([sentence, isTrue(cards, byLabel, ...pattern.exec(sentence).slice(1))]).toEqual([
