@@ -75,7 +75,7 @@ export const tourWith = (backup = household) => ({
     },
     { focus: 'Pack price' },
   ],
-  'not planned': ['Save', { see: 'Tap a quote to select it.' }],
+  'not planned': ['Save', { see: 'Lowest project cost' }],
   'nothing planned': ['Back'],
   'backup refused': ['Back', 'Backup', { file: {} }, { see: 'OK' }],
   'import preview': ['OK', { file: backup }, { see: 'Replace local data' }],

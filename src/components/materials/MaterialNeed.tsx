@@ -11,10 +11,12 @@ import { Caption, Span } from '../ui/Text';
 
 interface MaterialNeedProps extends PropsWithChildren {
   figures: MaterialFigures;
+  /** What to do next, for a material that is neither planned nor bought. */
+  hint: string;
 }
 
 /** How much there is to buy, over how much of it is bought. Its child is what can be done about that. */
-export function MaterialNeed({ figures, children }: MaterialNeedProps) {
+export function MaterialNeed({ figures, hint, children }: MaterialNeedProps) {
   const { material, toBuy, purchased } = figures;
   return (
     <View>
@@ -24,11 +26,17 @@ export function MaterialNeed({ figures, children }: MaterialNeedProps) {
       </View>
       <Meter fills={[{ share: percentBought(figures) / 100, className: 'bg-accent' }]} />
       <Spread className="-mb-2 min-h-11">
-        <Caption className="py-1">
-          <Span>{formatQuantity(purchased, material.unit)} bought</Span> · {describeGap(figures)}
-        </Caption>
-        {figures.isUnplanned && <Badge label="Not planned" tone="warning" />}
-        {children}
+        {figures.isUnplanned && purchased.eq(0) ? (
+          <Caption>{hint}</Caption>
+        ) : (
+          <Caption className="py-1">
+            <Span>{formatQuantity(purchased, material.unit)} bought</Span> · {describeGap(figures)}
+          </Caption>
+        )}
+        <View className="ml-auto max-w-full flex-row flex-wrap items-center gap-x-3">
+          {figures.isUnplanned && <Badge label="Not planned" tone="warning" />}
+          {children}
+        </View>
       </Spread>
     </View>
   );

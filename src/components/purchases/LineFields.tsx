@@ -3,9 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { PurchaseValues } from '@/planning/input/purchaseForm';
 import { lineRules } from '@/planning/input/purchaseLines';
+import { packSizeIn } from '@/planning/input/quoteForm';
+import { readNumber } from '@/planning/input/readNumber';
 import type { BoughtPack, PurchaseKind } from '@/planning/ledger';
 import type { MaterialEntry } from '@/planning/records';
-import { formatExact, inUnit } from '@/planning/wording/format';
+import { formatExact, formatQuantity } from '@/planning/wording/format';
 import { PURCHASE_WORDS } from '@/planning/wording/purchases';
 import { FieldPair, NumberField } from '../numbers/NumberField';
 import { NumberMessage } from '../numbers/NumberMessage';
@@ -42,7 +44,8 @@ function PackTitle({ form, kind, index, material, bought, onChoosePack }: LineFi
     control: form.control,
     name: [`lines.${index}.quoteId`, `lines.${index}.packSize`],
   });
-  const size = inUnit(typedSize, material.unit);
+  const packSize = readNumber(typedSize, packSizeIn(material.unit), form.decimalMark).value;
+  const size = formatQuantity(packSize ?? 0, material.unit);
   const name = (
     <Text size="row" weight="semibold">
       {material.name}

@@ -40,14 +40,14 @@ export function Spending({ plan }: { plan: ProjectPlan }) {
         <>
           <Spread accessible className="pt-1">
             <Caption>Planned</Caption>
-            <Caption weight="semibold" color="ink">
+            <Caption isNumber weight="semibold" color="ink" className="ml-auto">
               {money(planned)}
             </Caption>
           </Spread>
           <Meter fills={[fill(planned, 'bg-pack')]} />
           <Spread accessible className="pt-1">
             <Caption>{hasForecast ? `Paid + ${money(stillToBuy)} still to buy` : 'Paid'}</Caption>
-            <Caption weight="semibold" color="ink">
+            <Caption isNumber weight="semibold" color="ink" className="ml-auto">
               {money(reach)}
             </Caption>
           </Spread>

@@ -28,7 +28,7 @@ export function StoreHeading({
 }: StoreHeadingProps) {
   return (
     <Spread className="pt-1">
-      <Lead>
+      <Lead className="py-2">
         <Text role="heading" size="row" weight="semibold">
           {name}
           <Span weight="regular" color="muted">

@@ -17,7 +17,7 @@ export function Notice({ tone, icon, title, text, children }: NoticeProps) {
   const { color, tint } = TONES[tone];
   const textColor = tone === 'warning' || tone === 'danger' ? color : 'ink';
   return (
-    <Spread className={`rounded-card px-3.5 py-2.5 ${tint}`}>
+    <Spread className={`gap-y-1.5 rounded-card px-3.5 py-2.5 ${tint}`}>
       <Lead className="flex-row gap-2.5">
         {icon && <Icon name={icon} color={color} />}
         <View className="flex-1">

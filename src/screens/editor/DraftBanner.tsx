@@ -45,7 +45,7 @@ function Offer({ draft }: { draft: Draft }) {
         title={`Unsaved: ${titleOf(draft)}`}
         text={`What you entered${plan ? ` in ${plan.project.name}` : ''} is still here.`}
       >
-        <View className="w-full flex-row flex-wrap justify-end gap-x-4 pt-1">
+        <View className="w-full flex-row flex-wrap justify-end gap-x-4">
           <TextButton label="Discard" size="label" color="info" onPress={handleDiscard} />
           <Button label="Resume" isCompact onPress={handleResume} className="min-w-30" />
         </View>

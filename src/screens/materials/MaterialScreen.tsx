@@ -12,6 +12,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { purchasesOf } from '@/planning/ledger';
 import { isActive } from '@/planning/lifecycle';
 import { isPartBought } from '@/planning/materialFigures';
+import { describeChoice } from '@/planning/wording/phrases';
 import { useMaterialFigures, usePlan, useRuntime } from '@/store/hooks';
 import { attempt } from '../failures/attempt';
 import { PhotoTray } from '../photos/PhotoTray';
@@ -49,7 +50,10 @@ export function MaterialScreen({ route, navigation }: ScreenProps<'Material'>) {
       <ScreenBody>
         <LongName name={material.name} />
         <ReadOnlyBanner project={project} onReopen={reopen} />
-        <MaterialNeed figures={figures}>
+        <MaterialNeed
+          figures={figures}
+          hint={canEdit ? describeChoice(figures) : 'Nothing was bought'}
+        >
           {canEdit && (material.hasEnough || isPartBought(figures)) && (
             <TextButton
               label={material.hasEnough ? 'I need more' : 'I have enough'}

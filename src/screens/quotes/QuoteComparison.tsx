@@ -4,7 +4,6 @@ import { QuoteCard } from '@/components/quotes/QuoteCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { Caption } from '@/components/ui/Text';
 import { useStack } from '@/navigation/routes';
 import { compare } from '@/planning/comparison';
 import { isActive } from '@/planning/lifecycle';
@@ -91,10 +90,7 @@ export function QuoteComparison({ project, figures }: QuoteComparisonProps) {
           />
         ))}
       </View>
-      {/* These stand under the cards, so that a selection moves no card from under the finger. */}
-      {canEdit && !figures.choice && (
-        <Caption className="text-center">Tap a quote to select it.</Caption>
-      )}
+      {/* This stands under the cards, so that a selection moves no card from under the finger. */}
       {better && (
         <Notice
           tone="info"
