@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { clearSheets } from './components/ui/sheet/sheetStore';
 import type { Device } from './device/device';
-import { DamagedData } from './device/failures';
+import { DamagedData, ignoreUnlessDamage } from './device/failures';
 import { isActive } from './planning/lifecycle';
 import { latestProjects, PROJECTS_IN_VIEW } from './store/projectStore';
 import { startRuntime, type Runtime } from './store/runtime';
@@ -21,7 +21,7 @@ function loadFirstInList({ store, actions }: Runtime) {
   const first = latestProjects(store.getState().projects)
     .filter(isActive)
     .slice(0, PROJECTS_IN_VIEW);
-  return Promise.all(first.map(({ id }) => actions.loadProject(id)));
+  return Promise.all(first.map(({ id }) => actions.loadProject(id).catch(ignoreUnlessDamage)));
 }
 
 function launch(device: Device): StoreApi<Startup> {

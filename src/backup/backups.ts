@@ -101,8 +101,13 @@ export function createBackups({ device, database, library, snapshots, onRestored
     exportAll: (destination: Destination, job: Job) =>
       library.withoutSweep(async () => {
         const exported = await exporter.send(await database.read(readRecords), destination, job);
-        // A share sheet does not tell whether anything was sent. The export stands even if this fails.
-        if (destination === 'folder') await database.write(noteExport).catch(() => undefined);
+        // A share sheet does not tell whether anything was sent. // Damaged data is not written to, and the export stands all the same.
+        if (destination === 'folder') {
+          await database
+            .check()
+            .then(() => database.write(noteExport))
+            .catch(() => undefined);
+        }
         return exported;
       }),
     exportPrevious: (job: Job) =>

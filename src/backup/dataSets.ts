@@ -5,7 +5,7 @@ import { sum } from '@/planning/decimal';
 // A database cannot be renamed, so damaged data stays where it is and the app moves on to a set of
 // files with the next number. One new, empty file makes that move, so it is never half made.
 
-const RECORD = 'set-aside';
+const RECORD = 'data-sets';
 
 export type DataSet = ReturnType<typeof dataSet>;
 
@@ -43,20 +43,22 @@ export function dataSet({ databases, files }: Device, number: number) {
       await eachFile((folder, name) => folder.remove(name));
       await databases.remove(databaseName);
     },
-    setAside: () => files.folder(RECORD).write(`${number}.kept`, '', 'utf8'),
+    /** Sets every earlier set aside. */
+    putInUse: () => files.folder(RECORD).write(`${number}.begun`, '', 'utf8'),
   };
 }
 
 export async function dataSetInUse(device: Device): Promise<DataSet> {
   const numbers = (await device.files.folder(RECORD).list()).map((name) => parseInt(name, 10));
-  return dataSet(device, Math.max(-1, ...numbers.filter(Number.isInteger)) + 1);
+  return dataSet(device, Math.max(0, ...numbers.filter(Number.isInteger)));
 }
 
 async function setsKeptAside(device: Device): Promise<DataSet[]> {
   const names = await device.files.folder(RECORD).list();
-  return names
-    .filter((name) => name.endsWith('.kept') && !names.includes(name.replace('kept', 'deleted')))
-    .map((name) => dataSet(device, parseInt(name, 10)));
+  const { number } = await dataSetInUse(device);
+  return Array.from({ length: number }, (_, earlier) => dataSet(device, earlier)).filter(
+    (set) => !names.includes(`${set.number}.deleted`),
+  );
 }
 
 /** In bytes. Null when nothing is kept aside. */

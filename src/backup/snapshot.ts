@@ -86,10 +86,20 @@ export function createSnapshots(database: Database, folder: Folder, crypto: Cryp
         );
       }
       // What the database held goes back unchecked, so that no fault in it can bar the way.
-      const records = (await isAsWritten(snapshot.filePath))
-        ? (upgrade(written, written.appSchema) as Written)
-        : recordsIn(written);
-      return { exportedAt: snapshot.createdAt, seal: 'intact', records };
+      const exportedAt = snapshot.createdAt;
+      if (await isAsWritten(snapshot.filePath)) {
+        return {
+          exportedAt,
+          seal: 'intact',
+          records: upgrade(written, written.appSchema) as Written,
+        };
+      }
+      // Schema 1 put no hash in the name.
+      return {
+        exportedAt,
+        seal: written.appSchema === 1 ? 'none' : 'broken',
+        records: recordsIn(written),
+      };
     },
 
     async describe() {

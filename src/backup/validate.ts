@@ -67,7 +67,7 @@ export function recordsIn(written: Json): Records {
     });
   }
 
-  return {
+  const records = {
     projects: list('projects', projectRecord),
     materials: list('materials', materialRecord),
     quotes: list('quotes', quoteRecord),
@@ -75,6 +75,8 @@ export function recordsIn(written: Json): Records {
     lines: list('lines', lineRecord),
     images: list('images', photoRecord),
   };
+  checkReferences(records);
+  return records;
 }
 
 function checkVersion(version: unknown, newest: number, name: string): number {
@@ -93,7 +95,6 @@ export async function validateBackup(json: Json, crypto: Crypto): Promise<Backup
   if (json.formatVersion === undefined) throw new Refusal(NOT_A_BACKUP);
   checkVersion(json.formatVersion, FORMAT_VERSION, 'format version');
   const records = recordsIn(json);
-  checkReferences(records);
   if (!v.is(instant, json.exportedAt)) throw new Refusal('This backup has no valid export date.');
   const exportedAt = v.parse(instant, json.exportedAt);
   if (json.digest === undefined) return { exportedAt, seal: 'none', records };

@@ -7,7 +7,6 @@ import { Refusal } from '@/planning/Refusal';
 import { digestOf } from './digest';
 import { createRecordMeter, FORMAT_VERSION, KINDS } from './format';
 import { progressReporter, type Job } from './job';
-import { checkReferences } from './references';
 import { recordsIn } from './validate';
 
 const RECORDS_PER_WRITE = 500;
@@ -15,9 +14,7 @@ const RECORDS_PER_WRITE = 500;
 /** The records as an import would read them, so that no file is written that it would refuse. */
 function readable(stored: Records): Records {
   try {
-    const records = recordsIn({ ...stored, appSchema: APP_SCHEMA });
-    checkReferences(records);
-    return records;
+    return recordsIn({ ...stored, appSchema: APP_SCHEMA });
   } catch (error) {
     throw error instanceof Refusal
       ? new Refusal(`${error.message} Correct or delete it, then export again.`)

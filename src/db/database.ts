@@ -1,6 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { DamagedData, isCorruption } from '@/device/failures';
 import type { SqlConnection } from '@/device/sqlite';
+import { checkDatabase } from './check';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
 import { prepareQueries, type Queries } from './queries';
@@ -28,7 +29,7 @@ export interface Database {
   read<T>(work: (reader: Reader) => Promise<T>): Promise<T>;
   /** Runs the work as one transaction. If it rejects, nothing was written. */
   write<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
-  /** Reads every page, to find damage that no query has met yet. */
+  /** Looks, once, for damage that no query has met yet. */
   check(): Promise<void>;
   close(): Promise<void>;
 }
@@ -82,12 +83,10 @@ export async function openDatabase(
       });
     });
 
+  let isChecked = false;
   async function check() {
-    const findings = await connection.query('PRAGMA quick_check', []);
-    // One value out of range is a fault of its record, which an export names.
-    if (findings.some(([finding]) => !/^(ok$|CHECK constraint)/.test(String(finding)))) {
-      throw new DamagedData();
-    }
+    if (!isChecked) await checkDatabase(connection);
+    isChecked = true;
   }
 
   return {

@@ -19,14 +19,19 @@ export async function migrate(
     );
   }
 
+  const countBrokenReferences = async () =>
+    (await connection.query('PRAGMA foreign_key_check', [])).length;
+
   for (const script of migrations.slice(schema)) {
     // With foreign keys on, rebuilding a table would delete the rows that refer to it.
     await connection.exec('PRAGMA foreign_keys = OFF');
     await inTransaction(connection, async () => {
+      const brokenBefore = await countBrokenReferences();
       await connection.exec(script);
       await connection.exec(`PRAGMA user_version = ${++schema}`);
-      const dangling = await connection.query('PRAGMA foreign_key_check', []);
-      if (dangling.length > 0) throw new Error(`schema ${schema} would leave broken references`);
+      if ((await countBrokenReferences()) > brokenBefore) {
+        throw new Error(`schema ${schema} would break references`);
+      }
     });
   }
   // Schema 1 left deleted records readable. On a full disk they stay until their pages are used again.

@@ -4,13 +4,19 @@ import { Refusal } from '@/planning/Refusal';
 const DISK_FULL = /disk is full|ENOSPC|no space left|enough space|out of space/i;
 
 /** How SQLite reports a file that is not whole. */
-const CORRUPT = /malformed|not a database|unsupported file format|no such table/i;
+const CORRUPT =
+  /malformed|not a database|unsupported file format|no such (table|column)|no column named|duplicate column/i;
 
 /** The stored data cannot be trusted. The app shows a screen of its own for this. */
 export class DamagedData extends Refusal {
   constructor() {
     super('The data on this device is damaged.');
   }
+}
+
+/** For work that is tried again when it is needed, so that only damage need stop the app. */
+export function ignoreUnlessDamage(error: unknown): void {
+  if (error instanceof DamagedData) throw error;
 }
 
 export const isCorruption = (error: unknown): boolean => CORRUPT.test(rootMessage(error));

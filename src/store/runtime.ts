@@ -1,13 +1,14 @@
 import { createBackups, type Backups } from '@/backup/backups';
-import { dataSet, dataSetInUse, type DataSet } from '@/backup/dataSets';
+import { dataSetInUse, type DataSet } from '@/backup/dataSets';
 import { createSnapshots } from '@/backup/snapshot';
 import { openDatabase, type Database } from '@/db/database';
 import { readPhotoFileNames } from '@/db/services/photos';
 import { readProjects } from '@/db/services/projects';
 import type { Device } from '@/device/device';
+import { ignoreUnlessDamage } from '@/device/failures';
 import { createPhotoIntake, type PhotoIntake } from '@/photos/intake';
 import { createPhotoLibrary, type PhotoLibrary } from '@/photos/library';
-import { canResume } from '@/planning/drafts';
+import { canResume, type Draft } from '@/planning/drafts';
 import { createActions, type Actions } from './actions';
 import { openDrafts, type Drafts } from './drafts';
 import { createProjectStore, freshState, type ProjectStore } from './projectStore';
@@ -38,12 +39,17 @@ async function assemble(device: Device, files: DataSet, database: Database): Pro
   const store = createProjectStore(projects);
 
   const snapshots = createSnapshots(database, files.snapshots, crypto);
-  // The draft comes first, as a save may move its photos to the rows meanwhile.
-  const library: PhotoLibrary = createPhotoLibrary(files.photos, crypto, async () => [
-    ...(drafts.state.getState().draft?.photos.map(({ fileName }) => fileName) ?? []),
-    ...(await database.read(readPhotoFileNames)),
-    ...(await snapshots.fileNames()),
-  ]);
+  const library: PhotoLibrary = createPhotoLibrary(files.photos, crypto, async () => {
+    // The draft comes first, as a save may move its photos to the rows meanwhile.
+    const drafted = drafts.state.getState().draft?.photos.map(({ fileName }) => fileName) ?? [];
+    // A damaged database may have lost rows whose photos are still good.
+    await database.check();
+    return [
+      ...drafted,
+      ...(await database.read(readPhotoFileNames)),
+      ...(await snapshots.fileNames()),
+    ];
+  });
   const actions = createActions(database, store, drafts, sweep);
   const backups = createBackups({
     device,
@@ -53,11 +59,13 @@ async function assemble(device: Device, files: DataSet, database: Database): Pro
     onRestored: (projects) => store.setState(freshState(projects)),
   });
 
-  const { draft, picking } = drafts.state.getState();
-  if (draft) {
+  async function dropIfStale(draft: Draft) {
     await actions.loadProject(draft.projectId);
     if (!canResume(draft, store.getState().plans.get(draft.projectId))) await drafts.drop(draft.id);
   }
+
+  const { draft, picking } = drafts.state.getState();
+  if (draft) await dropIfStale(draft).catch(ignoreUnlessDamage);
 
   return {
     device,
@@ -77,7 +85,11 @@ async function assemble(device: Device, files: DataSet, database: Database): Pro
   };
 }
 
-async function openRuntime(device: Device, files: DataSet, onDamage: () => void): Promise<Runtime> {
+export async function openRuntime(
+  device: Device,
+  files: DataSet,
+  onDamage = () => {},
+): Promise<Runtime> {
   const database = await openDatabase(await files.connect(), {
     newId: device.crypto.newId,
     hasHadData: files.hasFiles,
@@ -90,29 +102,5 @@ async function openRuntime(device: Device, files: DataSet, onDamage: () => void)
 }
 
 /** @param onDamage Called when the data is found damaged. At the start, that is a rejection too. */
-export const startRuntime = async (device: Device, onDamage = () => {}): Promise<Runtime> =>
+export const startRuntime = async (device: Device, onDamage?: () => void): Promise<Runtime> =>
   openRuntime(device, await dataSetInUse(device), onDamage);
-
-/**
- * Starts empty data beside the damaged data, and has `fill` put a backup in it or leave it empty.
- * Only once that resolves to true is the damaged data set aside.
- */
-export async function replaceDamagedData(
-  device: Device,
-  fill: (runtime: Runtime) => Promise<boolean>,
-): Promise<boolean> {
-  const damaged = await dataSetInUse(device);
-  const fresh = dataSet(device, damaged.number + 1);
-  // What an earlier try left, if the app was ended during it.
-  await fresh.remove();
-  const runtime = await openRuntime(device, fresh, () => {});
-  let isFilled = false;
-  try {
-    isFilled = await fill(runtime);
-  } finally {
-    await runtime.close();
-    if (!isFilled) await fresh.remove();
-  }
-  if (isFilled) await damaged.setAside();
-  return isFilled;
-}

@@ -1,10 +1,17 @@
 import { Buffer } from 'node:buffer';
 import { deleteKeptAside } from '@/backup/dataSets';
 import { DamagedData } from '@/device/failures';
-import { replaceDamagedData, startRuntime } from '@/store/runtime';
+import { exportDamagedData, replaceDamagedData } from '@/store/rescue';
+import { startRuntime } from '@/store/runtime';
 import { fileOf } from '../fakes/backupPicker';
 import { copyOfDevice } from '../fakes/device';
-import { startApp, startWithBathroom, startWithHousehold, unwatched } from '../support/app';
+import {
+  startApp,
+  startWithBathroom,
+  startWithHousehold,
+  unwatched,
+  withoutDate,
+} from '../support/app';
 import { aProject } from '../support/inputs';
 
 const PAGE = 4096;
@@ -62,6 +69,47 @@ test('damage that a query meets is told once, and from then on nothing is writte
   expect([onDamage.mock.calls.length, await device.files.photos.size('unheld.jpg')]).toEqual([
     1, 1,
   ]);
+});
+
+test('damage that spares the records can still be exported, and is not written to', async () => {
+  const app = await startWithHousehold();
+  const backup = await app.exportText();
+  const [[page]] = await app.device.sqlite.query(
+    "SELECT rootpage FROM sqlite_schema WHERE name = 'lines_quote'",
+  );
+  const device = await copyOfDevice(app.device, (bytes) =>
+    bytes.fill(0, (page - 1) * PAGE, page * PAGE),
+  );
+  const before = contentsOf(device);
+  const { fileName } = await exportDamagedData(device, unwatched());
+  expect(withoutDate(device.backupPicker.sent.get(fileName))).toBe(withoutDate(backup));
+  expect(contentsOf(device)).toEqual(before);
+});
+
+test('a damaged column name is found before any sweep', async () => {
+  const { device } = await startWithHousehold();
+  await device.sqlite.exec('ALTER TABLE images RENAME file_name TO gile_name');
+  const onDamage = jest.fn();
+  await (await startRuntime(device, onDamage)).library.sweep();
+  expect([onDamage.mock.calls.length, device.files.photos.contents.size]).toEqual([1, 2]);
+});
+
+test('a later set of files is never cleared to make room', async () => {
+  const device = await copyOfDevice((await startWithHousehold()).device, () => new Uint8Array());
+  await device.files.folder('photos-1').write('only copy.jpg', 'x', 'utf8');
+  for (const isFilled of [false, true]) await replaceDamagedData(device, async () => isFilled);
+  expect(await device.files.folder('photos-1').list()).toEqual(['only copy.jpg']);
+});
+
+test('a snapshot that has changed on disk is not offered as intact', async () => {
+  const { backups, device, exportText, restore } = await startWithHousehold();
+  await restore(await exportText());
+  const { snapshots } = device.files;
+  const [name] = await snapshots.list();
+  await snapshots.write(name, (await snapshots.readText(name)).replace('581.6', '981.6'), 'utf8');
+  const decline = jest.fn(async () => false);
+  await backups.recover(decline);
+  expect(decline.mock.calls[0][0].seal).toBe('broken');
 });
 
 test('what is set aside has a size, and stays until it is deleted', async () => {

@@ -1,6 +1,7 @@
 import { dataSetInUse } from '@/backup/dataSets';
 import { DamagedData } from '@/device/failures';
-import { replaceDamagedData, startRuntime } from '@/store/runtime';
+import { replaceDamagedData } from '@/store/rescue';
+import { startRuntime } from '@/store/runtime';
 import { fileOf } from '../fakes/backupPicker';
 import { copyOfDevice } from '../fakes/device';
 import household from '../fixtures/format-1.backup.json';

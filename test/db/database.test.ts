@@ -56,6 +56,13 @@ test.each([1, 2])('a database of schema %d opens whole', async (schema) => {
   expect(await schemaOf(sqlite)).toBe(APP_SCHEMA);
 });
 
+test('a reference that was broken already does not stop an upgrade', async () => {
+  const sqlite = await memorySqlite(readFileSync('test/fixtures/schema-1.sqlite'));
+  await sqlite.exec("UPDATE materials SET selected_quote_id = 'gone' WHERE seq = 1");
+  await startApp(await fakeDevice({ sqlite }));
+  expect(await schemaOf(sqlite)).toBe(APP_SCHEMA);
+});
+
 test('a newer database is refused and left as it is', async () => {
   const { device } = await startWithBathroom();
   await device.sqlite.exec(`PRAGMA user_version = ${APP_SCHEMA + 1}`);

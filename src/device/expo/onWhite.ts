@@ -5,6 +5,8 @@ import { decode, toRGBA8 } from 'upng-js';
 
 const OPAQUE = 255;
 const HEADER_BYTES = 54;
+/** A phone has no JIT, so the screen gets a turn after this many. */
+const ROWS_AT_A_TIME = 32;
 
 function pixelsOf(png: ArrayBuffer) {
   const image = decode(png);
@@ -27,10 +29,11 @@ function blankBitmap(width: number, height: number) {
 }
 
 /** The PNG laid on white, as a BMP file. */
-export function onWhite(png: ArrayBuffer): Uint8Array<ArrayBuffer> {
+export async function onWhite(png: ArrayBuffer): Promise<Uint8Array<ArrayBuffer>> {
   const { width, height, rgba } = pixelsOf(png);
   const bitmap = blankBitmap(width, height).fill(OPAQUE, HEADER_BYTES);
   for (let row = 0, from = 0; row < height; row++) {
+    if (row % ROWS_AT_A_TIME === 0) await new Promise((resolve) => setTimeout(resolve));
     let to = HEADER_BYTES + (height - 1 - row) * width * 4;
     for (let column = 0; column < width; column++, from += 4, to += 4) {
       const alpha = (rgba[from + 3] ?? 0) / OPAQUE;

@@ -55,7 +55,7 @@ export async function preparePhoto(
 
     let image = await shrink(context, upright, longestSide);
     if (hasTransparency(await asPng(await shrink(context, image, PROBE_SIDE)))) {
-      const flat = temporary(files.write('on-white.bmp', onWhite(await asPng(image))));
+      const flat = temporary(files.write('on-white.bmp', await onWhite(await asPng(image))));
       image = held(await held(ImageManipulator.manipulate(flat)).renderAsync());
     }
     const { uri, base64, width, height } = await image.saveAsync({

@@ -6,10 +6,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { hideProgress, showBusy } from '@/components/ui/sheet/progress';
 import { Caption } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import type { Device } from '@/device/device';
-import { replaceDamagedData } from '@/store/runtime';
+import { exportDamagedData, replaceDamagedData } from '@/store/rescue';
 import { attempt } from '../failures/attempt';
-import { importPicked, thenRestoring } from './backupCommands';
+import { importPicked, runExport, thenRestoring } from './backupCommands';
 import { confirmFreshStart, previewRescue } from './restoreQuestions';
 
 interface DamagedScreenProps {
@@ -44,7 +45,7 @@ export function DamagedScreen({ device, onRestart }: DamagedScreenProps) {
           <EmptyState
             illustration={<Emblem name="warning-outline" tone="danger" />}
             title="Your data is damaged"
-            text="The file that holds your projects cannot be read. Nothing has been deleted."
+            text="Part of the file that holds your projects cannot be read. Nothing has been deleted."
           />
           <RowsCard>
             <ListRow
@@ -70,6 +71,11 @@ export function DamagedScreen({ device, onRestart }: DamagedScreenProps) {
             The last two set the damaged file and its photos aside. They stay on this device until
             you delete them, under Backup.
           </Caption>
+          <TextButton
+            label="Try to export it first"
+            size="label"
+            onPress={() => runExport('folder', (job) => exportDamagedData(device, job))}
+          />
         </View>
       </ScreenBody>
     </Screen>

@@ -52,7 +52,7 @@ async function reportExport({ fileName, leftOut }: Exported, destination: Destin
   }
 }
 
-const runExport = (destination: Destination, send: (job: Job) => Promise<Exported>) =>
+export const runExport = (destination: Destination, send: (job: Job) => Promise<Exported>) =>
   attempt('No backup was exported', () =>
     asJob('Writing the backup', 'Export cancelled', async (job) =>
       reportExport(await send(job), destination),

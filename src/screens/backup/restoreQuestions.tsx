@@ -93,10 +93,14 @@ export function confirmReplace({ present: { previous } }: Preview) {
   ));
 }
 
-export const confirmRecover = ({ exportedAt, incoming, present }: Preview) =>
+export const confirmRecover = ({ exportedAt, seal, incoming, present }: Preview) =>
   confirm({
     title: 'Recover previous data?',
     subtitle: `Set aside ${formatInstant(exportedAt)}`,
+    text:
+      seal === 'broken'
+        ? 'Its file has changed since then, so check the figures afterwards.'
+        : undefined,
     icon: 'arrow-undo-outline',
     action: 'Recover',
     children: (

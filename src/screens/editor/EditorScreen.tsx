@@ -28,9 +28,8 @@ function useIsCramped(buttons: number): boolean {
   const rows = fontScale > 1 ? buttons : 1;
   const needed =
     (HEIGHTS.header + HEIGHTS.field + HEIGHTS.buttons * rows) * fontScale + HEIGHTS.keys;
-  return useKeyboardState(
-    (keyboard) => keyboard.isVisible && height - top - keyboard.height < needed,
-  );
+  const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return keyboard > 0 && height - top - keyboard < needed;
 }
 
 interface SaveButtonsProps<Values extends FieldValues> {

@@ -52,6 +52,8 @@ export function useField<Values extends FieldValues>({
   const isBeingTyped = typedAtSubmit === submitCount;
 
   function setText(typed: string) {
+    // iOS can report a change when only the cursor of a multiline input has moved.
+    if (typed === form.getValues(name)) return;
     setTypedAtSubmit(submitCount);
     onEdit?.();
     onChange(typed);
