@@ -7,8 +7,9 @@ import * as tables from './schema';
 export async function checkDatabase({ query }: SqlConnection): Promise<void> {
   const findings = await query('PRAGMA quick_check', []);
   // One value out of range is a fault of its record, which an export names.
-  if (findings.some(([finding]) => !/^(ok$|CHECK constraint)/.test(String(finding))))
+  if (findings.some(([finding]) => !/^(ok$|CHECK constraint)/.test(String(finding)))) {
     throw new DamagedData();
+  }
 
   // SQLite takes a quoted name that it does not know for a string, so the names are tried bare.
   for (const table of Object.values(tables)) {

@@ -11,6 +11,7 @@ export const unfinished = v.object({
       isNew: v.boolean(),
       projectId: v.string(),
       materialId: v.optional(v.string()),
+      returnOf: v.optional(v.string()),
       values: v.unknown(),
       photos: v.array(photo),
     }),

@@ -35,37 +35,38 @@ export function moneyOf(purchases: readonly Purchase[]): { actual: Decimal; refu
   return { actual: total('purchase').minus(refunded), refunded };
 }
 
-/** One pack of a material, over all the purchases that hold it. */
+/** One size of pack of a material, over all the purchases that hold it. */
 export interface BoughtPack extends Pick<Line, 'materialId' | 'quoteId' | 'packSize'> {
   bought: number;
   /** How many have not gone back. */
   kept: number;
-  /** The last line of it that has a price. */
+  /** The line whose price a refund goes by, if one has any. */
   priced: Line | undefined;
 }
 
-export const packKey = (
-  line: Pick<Line, 'materialId' | 'quoteId'> & { packSize: unknown },
-): string => [line.materialId, line.quoteId, line.packSize].join('\0');
+export const packKey = (line: { materialId: string; packSize: unknown }): string =>
+  `${line.packSize} ${line.materialId}`;
 
-/** The packs that can be returned. Prices in the purchase `preferredId` go before those of any other. */
+/** The packs that can be returned. Their quote and price are those in the purchase `fromId`, or else the latest. */
 export const returnablePacks = (
   purchases: readonly PurchaseEntry[],
-  preferredId?: string,
+  fromId?: string,
 ): BoughtPack[] =>
   [...groupBy(movementsIn(purchases), packKey).values()].flatMap((movements) => {
     const buys = movements.filter(({ packs }) => packs > 0);
     const count = (lines: Movement[]) => sum(lines.map(({ packs }) => packs)).toNumber();
-    if (!buys[0] || count(movements) <= 0) return [];
-    const { materialId, quoteId, packSize } = buys[0];
-    const priced = buys.filter(({ linePrice }) => linePrice !== null);
+    const own = buys.filter(({ batchId }) => batchId === fromId);
+    const sources = own.length > 0 ? own : buys;
+    const latest = sources.at(-1);
+    if (!latest || count(movements) <= 0) return [];
+    const { materialId, quoteId, packSize } = latest;
     return {
       materialId,
       quoteId,
       packSize,
       bought: count(buys),
       kept: count(movements),
-      priced: priced.find(({ batchId }) => batchId === preferredId) ?? priced.at(-1),
+      priced: sources.filter(({ linePrice }) => linePrice !== null).at(-1),
     };
   });
 

@@ -50,8 +50,9 @@ export const isPartBought = ({ purchased, isCovered }: MaterialFigures): boolean
 export function finishWith(quote: Quote, { material, shortage }: MaterialFigures) {
   const offers = rankOffers(shortage, material.quotes);
   const cheapest = cheapestOf(offers);
+  const finish = { quote, ...cover(shortage, quote) };
   return {
-    ...cover(shortage, quote),
+    ...finish,
     isCheapest:
       cheapest.length < offers.length && cheapest.some((offer) => offer.quote.id === quote.id),
   };

@@ -19,7 +19,7 @@ export interface Totals {
   /** Zero when the forecast is within the budget, or there is none. */
   forecastOverBudget: Decimal;
   unplanned: number;
-  /** Whether any quote is selected. */
+  /** Whether a quote is selected for anything that there is to buy. */
   hasPlan: boolean;
 }
 
@@ -48,7 +48,7 @@ function totalsOf(
     planned,
     actual,
     refunded,
-    hasPlan: choices.length > 0,
+    hasPlan: choices.some(({ packs }) => packs > 0),
     variance: actual.minus(planned),
     budgetRemaining: budget === null ? null : decimal(budget).minus(max(planned, actual)),
     stillToBuy,

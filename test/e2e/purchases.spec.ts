@@ -27,7 +27,10 @@ test('a saved line keeps its pack size when its quote changes and it is saved ag
 test('another pack works the count out again, until the user has set it', async ({ app }) => {
   await app.tap('Record purchase', 'Add Tile adhesive × 2', /^Tile adhesive 5/, /^Big bag 20/);
   await expect(app.field('Packs bought')).toHaveValue('1');
-  await app.tap('One pack more', 'One pack more', /^Tile adhesive 20/, /^Small bag 5/);
+  await app.tap(/^Tile adhesive 20/, 'Type a pack size');
+  await app.fill({ 'Pack size': 3 });
+  await expect(app.field('Packs bought')).toHaveValue('2');
+  await app.tap('One pack more', /^Tile adhesive No quote/, /^Small bag 5/);
   await expect(app.field('Packs bought')).toHaveValue('3');
 });
 

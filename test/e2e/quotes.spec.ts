@@ -34,6 +34,10 @@ test('a dearer selection says what switching saves, on the material and on its r
 test('a quote is edited, cleared and deleted from its menu', async ({ app }) => {
   await app.tap(app.role('radio', /^Big bag/), 'More for Big bag', 'Edit');
   await expect(app.field('Pack price')).toHaveValue('30.00');
+  await app.tap(app.role('tab', 'Per kg'));
+  await app.fill({ 'Pack size': 24 });
+  await app.tap(app.role('tab', 'Per pack'));
+  await expect(app.field('Pack price')).toHaveValue('36.00');
   await app.save({ 'Pack price': 20 });
   await expectAll(app.quoteCards.first(), ['Big bag', '€40.00']);
   await app.tap('More for Big bag', 'Clear selection', 'More for Small bag', 'Delete', 'Delete');

@@ -58,6 +58,8 @@ test('a pack goes back in five taps, and I have enough keeps it off the list', a
   await app.fill({ 'Amount refunded': 729 });
   await app.tap('Save');
   await expect(app.text('€1.00 more refunded than paid')).toBeVisible();
+  await app.fill({ 'Amount refunded': 7 });
+  await expect(app.text('Not saved')).toHaveCount(0);
 });
 
 const JOB = [

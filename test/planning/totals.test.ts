@@ -28,6 +28,8 @@ test.each([
   ],
   [{ paid: 45, bought: [[6, 5]] }, '€3.00 under plan', 'good'],
   [{ paid: 48, bought: [[6, 5]] }, 'Exactly on plan', 'neutral'],
+  [{ paid: 48, bought: [[4, 5]] }, 'On plan, but with 1 material short', 'neutral'],
+  [{ need: [1, 0, 2] }, 'Nothing is planned yet', 'neutral'],
   [{ paid: 50, bought: [[4, 5]] }, '€2.00 over plan', 'bad'],
 ])('the variance with %j', (job, ...expected) => {
   const { text, mood } = describeVariance(planned48(job));

@@ -1,9 +1,10 @@
 import { explain } from '@/device/failures';
-import { startReturn } from '@/planning/input/purchaseForm';
+import { purchaseForm, startReturn } from '@/planning/input/purchaseForm';
 import { estimateOf } from '@/planning/input/purchaseLines';
 import { movementsByMaterial, returnablePacks } from '@/planning/ledger';
 import { purchaseSteps } from '@/planning/wording/calculationSteps';
 import { describeLines } from '@/planning/wording/purchases';
+import { resolverFor } from '@/screens/editor/resolver';
 import { startApp } from '../support/app';
 import { aLine, aMaterial, aProject, aPurchase, aQuote, aReturn, plain } from '../support/inputs';
 
@@ -93,10 +94,32 @@ test.each([
   'with a line price of %s, the refund offered for two boxes is %s',
   async (linePrice, expected) => {
     const { boxes, plan } = await withTiles(linePrice);
-    const { amount, source } = estimateOf(boxes(2), plan(), returnablePacks(plan().purchases));
+    const { amount, source } = estimateOf(
+      boxes(2, { bought: returnablePacks(plan().purchases)[0] }),
+      plan(),
+    );
     expect(`${amount} ${source}`).toBe(expected);
   },
 );
+
+test('a return from one purchase is not priced by another', async () => {
+  const { save, boxes, plan } = await withTiles();
+  await save(aPurchase({ lines: boxes(2, { linePrice: 50 }) }));
+  expect(returnablePacks(plan().purchases, 'bought')).toMatchObject([
+    { bought: 17, priced: undefined },
+  ]);
+});
+
+test('the form takes no more of a pack than were bought, whatever else of the material was', async () => {
+  const { save, boxes, plan } = await withTiles();
+  await save(aPurchase({ lines: boxes(9, { packSize: 2 }) }));
+  const form = purchaseForm(plan(), startReturn(plan(), plan().purchases[0]));
+  const values = { ...form.start('.'), amountPaid: '1' };
+  const fails = (packsBought) =>
+    'lines' in
+    resolverFor(form, '.')({ ...values, lines: [{ ...values.lines[0], packsBought }] }).errors;
+  expect(['15', '16'].map(fails)).toEqual([false, true]);
+});
 
 test('a return starts from its purchase, and offers only packs that have not gone back', async () => {
   const { save, boxes, plan } = await withTiles();

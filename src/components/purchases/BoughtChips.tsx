@@ -42,8 +42,16 @@ export function BoughtChips({ plan, returnable, from, lines, onAdd }: BoughtChip
   const handleAddLine = () =>
     showMenu(
       'What went back?',
-      returnable.map((pack) => ({ ...describe(pack), icon: 'cube-outline' })),
+      returnable
+        .filter((pack) => !used.has(packKey(pack)))
+        .map((pack) => ({ ...describe(pack), icon: 'cube-outline' })),
     );
 
-  return <LineChips title="Bought" offers={offers} onAddLine={handleAddLine} />;
+  return (
+    <LineChips
+      title="Bought"
+      offers={offers}
+      onAddLine={returnable.every((pack) => used.has(packKey(pack))) ? undefined : handleAddLine}
+    />
+  );
 }

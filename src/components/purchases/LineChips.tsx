@@ -18,7 +18,8 @@ interface LineChipsProps {
   title: string;
   aside?: ReactNode;
   offers: readonly LineOffer[];
-  onAddLine: () => void;
+  /** Left out where nothing is left to add. */
+  onAddLine?: () => void;
 }
 
 /** The ways to add lines: a chip for each likely one, and Add line for all. */
@@ -35,7 +36,7 @@ export function LineChips({ title, aside, offers, onAddLine }: LineChipsProps) {
         {offers.slice(0, MOST_CHIPS).map(({ key, ...offer }) => (
           <Chip key={key} icon="add" spokenLabel={`Add ${offer.label}`} {...offer} />
         ))}
-        <Chip icon="add" label="Add line" onPress={onAddLine} />
+        {onAddLine && <Chip icon="add" label="Add line" onPress={onAddLine} />}
       </View>
     </View>
   );

@@ -36,6 +36,7 @@ interface LineFieldsProps {
   isSought: boolean;
   currency: string;
   onChoosePack: (index: number) => void;
+  onTypeSize: (index: number, size: string) => void;
   onRemove: (index: number) => void;
 }
 
@@ -84,14 +85,19 @@ function PackTitle({ form, kind, index, material, bought, onChoosePack }: LineFi
 }
 
 /** Unticked at first, since the goods may be going back to be replaced. */
-function HasEnough({ form, index }: LineFieldsProps) {
-  const name = `lines.${index}.hasEnough` as const;
-  const isChecked = useWatch({ control: form.control, name });
+function HasEnough({ form, index, material }: LineFieldsProps) {
+  const isChecked = useWatch({ control: form.control, name: `lines.${index}.hasEnough` });
+
+  function handleChange(hasEnough: boolean) {
+    form.getValues('lines').forEach(({ materialId }, at) => {
+      if (materialId === material.id) form.setValue(`lines.${at}.hasEnough`, hasEnough, AS_TYPED);
+    });
+  }
   return (
     <Checkbox
       label="I have enough"
       isChecked={isChecked}
-      onChange={(value) => form.setValue(name, value, AS_TYPED)}
+      onChange={handleChange}
       className="gap-3 border-t border-divider py-3"
     >
       <View className="flex-1">
@@ -107,7 +113,7 @@ export const LineFields = memo(function LineFields(props: LineFieldsProps) {
     props;
   const line = `lines.${index}` as const;
   const isPurchase = kind === 'purchase';
-  const rules = lineRules(material.unit, currency);
+  const rules = lineRules(material.unit, currency, bought);
   const packs = useNumberField({
     form,
     name: `${line}.packsBought`,
@@ -137,7 +143,7 @@ export const LineFields = memo(function LineFields(props: LineFieldsProps) {
         <Lead>
           <PackTitle {...props} />
         </Lead>
-        <PackStepper field={packs} most={bought?.kept} />
+        <PackStepper field={packs} />
       </Spread>
       <NumberMessage field={packs} />
       {(hasOwnSize || hasPrice) && (
@@ -149,6 +155,8 @@ export const LineFields = memo(function LineFields(props: LineFieldsProps) {
                 name={`${line}.packSize`}
                 label="Pack size"
                 rule={rules.packSize}
+                onEdit={(size) => props.onTypeSize(index, size)}
+                selectTextOnFocus
                 isPaired
               />
             )}

@@ -1,19 +1,15 @@
 import { TextInput, View } from 'react-native';
-import { PACKS } from '@/planning/numberRules';
 import type { NumberFieldState } from '../numbers/useNumberField';
 import { IconButton } from '../ui/IconButton';
 import { TABULAR, Text } from '../ui/Text';
 
 interface PackStepperProps {
   field: NumberFieldState;
-  /** Where the plus stops. */
-  most?: number;
 }
 
 /** A pack count that can be stepped or typed. */
 export function PackStepper({
-  field: { reading, input, isFocused, fault, setNumber },
-  most = PACKS.max,
+  field: { reading, input, isFocused, fault, rule, setNumber },
 }: PackStepperProps) {
   const value = reading.value ?? 0;
   const step = (by: number) => setNumber(value + by);
@@ -57,7 +53,7 @@ export function PackStepper({
         color="accent"
         className="bg-accent-tint"
         isRepeatable
-        disabled={value >= most}
+        disabled={value >= rule.max}
         onPress={() => step(1)}
       />
     </View>

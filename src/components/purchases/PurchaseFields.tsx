@@ -7,7 +7,7 @@ import {
   readLines,
   type NewLine,
 } from '@/planning/input/purchaseLines';
-import { packKey, returnablePacks, type PurchaseKind } from '@/planning/ledger';
+import { returnablePacks, type PurchaseKind } from '@/planning/ledger';
 import { storesOf } from '@/planning/listToBuy';
 import type { ProjectPlan } from '@/planning/projectPlan';
 import type { PurchaseEntry } from '@/planning/records';
@@ -18,7 +18,7 @@ import { AmountPaid } from './AmountPaid';
 import { BoughtChips } from './BoughtChips';
 import { DateAndStore } from './DateAndStore';
 import { LineFields } from './LineFields';
-import { swapPack } from './packMenu';
+import { recount, swapPack } from './packMenu';
 import { PurchaseLines } from './PurchaseLines';
 import { StillToBuyChips } from './StillToBuyChips';
 
@@ -38,15 +38,16 @@ export function PurchaseFields({ form, kind, plan, saved, from, atMaterial }: Pu
   const currency = plan.project.currencyCode;
   const scroll = useFormScroll();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
+  const returnable = kind === 'return' ? returnablePacks(plan.purchases, from?.id) : [];
   const watched = useWatch({ control: form.control, name: 'lines' });
   // The watched value trails an added or a removed line by a frame.
   const lines = readLines(
     watched.length === fields.length ? watched : form.getValues('lines'),
     plan,
     form.decimalMark,
+    returnable,
   );
   const figuresById = figuresWithLines(plan, kind, lines);
-  const returnable = kind === 'return' ? returnablePacks(plan.purchases, from?.id) : [];
 
   function handleAdd(added: NewLine[]) {
     append(
@@ -62,6 +63,8 @@ export function PurchaseFields({ form, kind, plan, saved, from, atMaterial }: Pu
 
   const handleChoosePack = (index: number) => swapPack(form, index, plan, saved);
 
+  const handleTypeSize = (index: number, size: string) => recount(form, index, plan, size);
+
   function renderLine(index: number) {
     const line = lines[index];
     const after = figuresById.get(fields[index]?.materialId ?? '');
@@ -75,10 +78,11 @@ export function PurchaseFields({ form, kind, plan, saved, from, atMaterial }: Pu
           material={after.material}
           effect={describeEffect(after, kind)}
           isLeftShort={after.gap.gt(0)}
-          bought={line && returnable.find((pack) => packKey(pack) === packKey(line))}
+          bought={line?.bought}
           isSought={after.material.id === atMaterial}
           currency={currency}
           onChoosePack={handleChoosePack}
+          onTypeSize={handleTypeSize}
           onRemove={remove}
         />
       )
@@ -91,7 +95,7 @@ export function PurchaseFields({ form, kind, plan, saved, from, atMaterial }: Pu
         form={form}
         kind={kind}
         lines={lines}
-        estimate={saved ? null : estimateOf(lines, plan, returnable)}
+        estimate={saved ? null : estimateOf(lines, plan)}
         currency={currency}
         autoFocus={!saved}
       />

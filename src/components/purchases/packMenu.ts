@@ -1,12 +1,13 @@
 import type { PurchaseValues } from '@/planning/input/purchaseForm';
 import {
   figuresWithLines,
-  lineValues,
   lineWithPack,
   readLines,
   type NewLine,
 } from '@/planning/input/purchaseLines';
-import type { ProjectPlan } from '@/planning/projectPlan';
+import { packSizeIn } from '@/planning/input/quoteForm';
+import { fieldText } from '@/planning/input/readNumber';
+import { findFigures, type ProjectPlan } from '@/planning/projectPlan';
 import type { Line, MaterialEntry, PurchaseEntry } from '@/planning/records';
 import { formatQuantity } from '@/planning/wording/format';
 import { describePack } from '@/planning/wording/phrases';
@@ -64,30 +65,47 @@ export function choosePack(
   ]);
 }
 
-/** Gives a line another pack. Its count is worked out again, unless the user has set it. */
+/** Works a line's count out again for packs of this typed size, unless the user has set it. */
+export function recount(
+  form: Form<PurchaseValues>,
+  index: number,
+  plan: ProjectPlan,
+  packSize: string,
+): void {
+  const typed = form
+    .getValues('lines')
+    .map((line, at) => (at === index ? { ...line, packSize } : line));
+  const others = readLines(typed, plan, form.decimalMark);
+  const [line] = others.splice(index, 1);
+  const withoutIt = line && figuresWithLines(plan, 'purchase', others).get(line.materialId);
+  if (!withoutIt || !line.packSize || line.isCountSet) return;
+  const { packsBought } = lineWithPack(withoutIt, {
+    quoteId: line.quoteId,
+    packSize: line.packSize,
+  });
+  form.setValue(`lines.${index}.packsBought`, String(packsBought), AS_TYPED);
+}
+
+/** Has the user give a line another pack. */
 export function swapPack(
   form: Form<PurchaseValues>,
   index: number,
   plan: ProjectPlan,
   saved: PurchaseEntry | undefined,
 ): void {
-  const lines = readLines(form.getValues('lines'), plan, form.decimalMark);
-  const [line] = lines.splice(index, 1);
-  const withoutIt = line && figuresWithLines(plan, 'purchase', lines).get(line.materialId);
-  if (!withoutIt) return;
+  const [line] = readLines([form.getValues(`lines.${index}`)], plan, form.decimalMark);
+  const material = findFigures(plan, line?.materialId)?.material;
+  if (!line || !material) return;
 
   const current = { quoteId: line.quoteId, packSize: line.packSize ?? null };
-  const question = {
-    material: withoutIt.material,
-    currency: plan.project.currencyCode,
-    current,
-    saved: saved?.lines,
-  };
-  choosePack(question, (pack) => {
-    const fresh = lineValues(lineWithPack(withoutIt, pack), form.decimalMark);
-    form.setValue(`lines.${index}.quoteId`, fresh.quoteId, AS_TYPED);
-    if (pack.packSize === null) return;
-    form.setValue(`lines.${index}.packSize`, fresh.packSize, AS_TYPED);
-    if (!line.isCountSet) form.setValue(`lines.${index}.packsBought`, fresh.packsBought, AS_TYPED);
-  });
+  choosePack(
+    { material, currency: plan.project.currencyCode, current, saved: saved?.lines },
+    (pack) => {
+      form.setValue(`lines.${index}.quoteId`, pack.quoteId, AS_TYPED);
+      if (pack.packSize === null) return;
+      const packSize = fieldText(pack.packSize, packSizeIn(material.unit), form.decimalMark);
+      form.setValue(`lines.${index}.packSize`, packSize, AS_TYPED);
+      recount(form, index, plan, packSize);
+    },
+  );
 }

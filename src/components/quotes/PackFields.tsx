@@ -56,17 +56,17 @@ export function PackFields(props: PackFieldsProps) {
   const rules = reader.rules({ packSize, pricedPer }, form.decimalMark);
   const per = perUnit(props.figures.material.unit);
 
-  function handleTouchPrice() {
-    if (form.getValues('keepsSavedPrice')) form.setValue('keepsSavedPrice', false);
+  const forgetExactPrice = () => form.getValues('exactPrice') && form.setValue('exactPrice', '');
+
+  function handleTypePrice() {
+    forgetExactPrice();
+    if (!form.getValues('isPriceTyped')) form.setValue('isPriceTyped', true);
   }
 
   function handleSwitch(basis: PriceBasis) {
-    if (form.getValues('keepsSavedPrice')) {
-      form.setValue(
-        'packPrice',
-        reader.savedPriceText({ packSize, pricedPer: basis }, form.decimalMark),
-      );
-    }
+    const { packPrice, exactPrice } = reader.switchedTo(basis, form.getValues(), form.decimalMark);
+    form.setValue('packPrice', packPrice);
+    form.setValue('exactPrice', exactPrice);
     form.setValue('pricedPer', basis, AS_TYPED);
   }
 
@@ -79,7 +79,7 @@ export function PackFields(props: PackFieldsProps) {
           label="Pack size"
           rule={rules.packSize}
           next="packPrice"
-          onEdit={pricedPer === 'unit' ? handleTouchPrice : undefined}
+          onEdit={pricedPer === 'unit' ? forgetExactPrice : undefined}
           isPaired
         />
         <NumberField
@@ -87,7 +87,7 @@ export function PackFields(props: PackFieldsProps) {
           name="packPrice"
           label={pricedPer === 'unit' ? `Price ${per}` : 'Pack price'}
           rule={rules.packPrice}
-          onEdit={handleTouchPrice}
+          onEdit={handleTypePrice}
           isPaired
         />
       </FieldPair>

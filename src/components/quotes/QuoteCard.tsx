@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import type { Comparison, Option } from '@/planning/comparison';
-import type { Cover } from '@/planning/packs';
+import { isLeftover, type Comparison, type Option, type QuoteCover } from '@/planning/comparison';
 import {
   formatCount,
   formatExact,
@@ -25,7 +24,7 @@ interface QuoteCardProps {
   option: Option;
   comparison: Comparison;
   /** What is still short in this quote's packs, once part is bought. */
-  finish?: Cover & { isCheapest: boolean };
+  finish?: QuoteCover & { isCheapest: boolean };
   unit: string;
   currency: string;
   isSelected: boolean;
@@ -68,7 +67,7 @@ function ToFinish({ finish, currency }: Required<Pick<QuoteCardProps, 'finish' |
           Cheapest to finish
         </Caption>
       ) : (
-        <Caption>To finish</Caption>
+        <Caption>{isLeftover(finish) ? 'Only if you can get' : 'To finish'}</Caption>
       )}
       <Caption weight="semibold" color={isCheapest ? 'accent' : 'ink'}>
         {formatCount(packs, 'pack')} · {formatMoney(cost, currency)}

@@ -36,7 +36,11 @@ export function readFraction(text: string): Numeral | null {
   if (!typed || Number(bottom) === 0) return null;
   const part = fraction(top, bottom);
   if (!whole) return { typed, amount: part, spelling: typed };
-  if (part.top.gte(part.bottom)) return null;
+  if (part.top.gte(part.bottom) || top.startsWith('0')) return null;
+  // The space of `2 100/250` could be grouping thousands.
+  if (joint === ' ' && top.length === 3) {
+    return { typed, meanings: [`(${whole} + ${top}/${bottom})`, typed.replace(' ', '')] };
+  }
   if (joint === ' ') return { typed, amount: plus(fraction(whole), part), spelling: typed };
 
   const exact = divide(part.top, part.bottom, 6, 'down');

@@ -78,6 +78,8 @@ export function purchaseForm(
 ): FormReader<PurchaseValues, PurchaseInput> {
   const saved = 'id' in opening ? opening : undefined;
   const rules = purchaseRules(plan.project.currencyCode);
+  const others = plan.purchases.filter(({ id }) => id !== saved?.id);
+  const returnable = opening.kind === 'return' ? returnablePacks(others) : [];
   return {
     start: (mark) => ({
       kind: opening.kind,
@@ -96,7 +98,7 @@ export function purchaseForm(
     read: (values, mark) => ({
       ...values,
       ...readNumbers(values, rules, mark),
-      lines: readLines(values.lines, plan, mark),
+      lines: readLines(values.lines, plan, mark, returnable),
     }),
     refit: (values) => ({
       ...values,

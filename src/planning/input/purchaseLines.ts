@@ -25,8 +25,9 @@ export type NewLine = Pick<Line, 'materialId' | 'quoteId' | 'packsBought' | 'lin
 
 export type ReadLine = ReturnType<typeof readLines>[number];
 
-export const lineRules = (unit: string, currency: string) => ({
-  packsBought: PACKS_FIELD,
+/** @param bought On a return, the pack that goes back. */
+export const lineRules = (unit: string, currency: string, bought?: BoughtPack) => ({
+  packsBought: bought ? { ...PACKS_FIELD, max: bought.kept } : PACKS_FIELD,
   packSize: packSizeIn(unit),
   linePrice: optional(moneyIn(currency)),
 });
@@ -44,14 +45,22 @@ export function readLines(
   lines: readonly LineValues[],
   { project, materials }: ProjectPlan,
   mark: DecimalMark,
+  returnable: readonly BoughtPack[] = [],
 ) {
   const units = new Map(materials.map(({ material }) => [material.id, material.unit]));
   return lines.map((line) => {
     const { packsBought, packSize, linePrice, ...rest } = line;
-    return {
+    const readAs = (bought?: BoughtPack) => ({
       ...rest,
-      ...readNumbers(line, lineRules(units.get(line.materialId) ?? '', project.currencyCode), mark),
-    };
+      ...readNumbers(
+        line,
+        lineRules(units.get(line.materialId) ?? '', project.currencyCode, bought),
+        mark,
+      ),
+    });
+    const read = readAs();
+    const bought = returnable.find((pack) => packKey(pack) === packKey(read));
+    return { ...(bought ? readAs(bought) : read), bought };
   });
 }
 
@@ -102,21 +111,17 @@ export const returnLineFor = ({ materialId, quoteId, packSize }: BoughtPack): Ne
 });
 
 /**
- * What the lines come to: at the price that their pack was bought for, where it is among `bought`
- * and has one, or else at its quote's. Null unless every line has a price.
+ * What the lines come to: at the price that their pack was bought for, where it has one, or else
+ * at its quote's. Null unless every line has a price.
  */
-export function estimateOf(
-  lines: readonly ReadLine[],
-  plan: ProjectPlan,
-  bought: readonly BoughtPack[],
-) {
+export function estimateOf(lines: readonly ReadLine[], plan: ProjectPlan) {
   const quotes = new Map(
     plan.materials.flatMap(({ material }) => material.quotes.map((quote) => [quote.id, quote])),
   );
-  const priced = new Map(bought.map((pack) => [packKey(pack), pack.priced]));
+
   const costs = lines.flatMap((line) => {
     if (!line.packsBought) return [];
-    const paid = priced.get(packKey(line));
+    const paid = line.bought?.priced;
     if (paid) {
       return divide(
         decimal(paid.linePrice ?? 0).times(line.packsBought),
@@ -133,7 +138,7 @@ export function estimateOf(
   if (costs.length === 0 || costs.length < lines.length) return null;
   return {
     amount: sum(costs),
-    source: lines.some((line) => priced.get(packKey(line))) ? 'paid' : 'quoted',
+    source: lines.some((line) => line.bought?.priced) ? 'paid' : 'quoted',
   };
 }
 

@@ -10,7 +10,9 @@ export type PriceBasis = 'pack' | 'unit';
 export interface QuoteValues extends AsTyped<QuoteInput> {
   pricedPer: PriceBasis;
   /** Until a saved price is touched, the switch changes only how it is shown. */
-  keepsSavedPrice: boolean;
+  isPriceTyped: boolean;
+  /** The pack price behind what is shown, which may be rounded. Blank once that no longer stands for it. */
+  exactPrice: string;
 }
 
 export const packSizeIn = (unit: string): FieldRule => quantityIn(unit, 'up');
@@ -33,22 +35,26 @@ export function quoteForm(saved: Quote | undefined, unit: string, currency: stri
       note: saved?.note ?? '',
       ...fieldTexts(saved, perPack, mark),
       pricedPer: 'pack',
-      keepsSavedPrice: !!saved,
+      isPriceTyped: !saved,
+      exactPrice: String(saved?.packPrice ?? ''),
       selects: false,
     }),
     schema: quoteInput,
     read: (values, mark) => ({
       ...values,
       ...readNumbers(values, rules(values, mark), mark),
-      ...(saved && values.keepsSavedPrice && { packPrice: saved.packPrice }),
+      ...(values.exactPrice !== '' && { packPrice: Number(values.exactPrice) }),
     }),
   } satisfies FormReader<QuoteValues, QuoteInput>;
 
-  /** The saved price as the field shows it, per pack or per unit. */
-  function savedPriceText(values: PriceValues, mark: DecimalMark): string {
-    const rule = rules(values, mark).packPrice;
-    return fieldText(saved && divide(saved.packPrice, rule.factor ?? 1, 4, 'nearest'), rule, mark);
+  /** The price's values once the switch is set to this basis. */
+  function switchedTo(pricedPer: PriceBasis, values: QuoteValues, mark: DecimalMark) {
+    const price = reader.read(values, mark).packPrice;
+    if (values.isPriceTyped || typeof price !== 'number') return { ...values, pricedPer };
+    const rule = rules({ ...values, pricedPer }, mark).packPrice;
+    const packPrice = fieldText(divide(price, rule.factor ?? 1, 4, 'nearest'), rule, mark);
+    return { ...values, pricedPer, packPrice, exactPrice: String(price) };
   }
 
-  return { ...reader, rules, savedPriceText };
+  return { ...reader, rules, switchedTo };
 }

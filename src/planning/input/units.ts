@@ -33,15 +33,27 @@ const POWERS = [
   { sign: '³', before: ['cu ', 'cu', 'cu. ', 'cu.', 'cubic '], after: ['³', '3', '^3'] },
 ];
 
+/** The trade's short forms. */
+const SHORT: Record<string, string[] | undefined> = {
+  m: ['lm'],
+  ft: ['lf'],
+  'ft²': ['sf'],
+  'ft³': ['cf'],
+  'yd²': ['sy'],
+  'yd³': ['cy'],
+};
+
 const withSquareAndCube = (length: Unit): Unit[] =>
   POWERS.map(({ sign, before, after }, index) => ({
     ...length,
     symbol: length.symbol + sign,
     power: index + 1,
-    spellings: length.spellings.flatMap((word) => [
-      ...before.map((prefix) => prefix + word),
-      ...after.map((suffix) => word + suffix),
-    ]),
+    spellings: length.spellings
+      .flatMap((word) => [
+        ...before.map((prefix) => prefix + word),
+        ...after.map((suffix) => word + suffix),
+      ])
+      .concat(SHORT[length.symbol + sign] ?? []),
   }));
 
 const LENGTHS = [

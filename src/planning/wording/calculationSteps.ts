@@ -174,10 +174,12 @@ export function purchaseSteps(
     },
     {
       title: 'Remaining packs',
-      working: ceiling(shortage, quote.packSize, remaining.held),
+      working: hasEnough
+        ? 'You have enough, so'
+        : ceiling(shortage, quote.packSize, remaining.held),
       result: formatExact(remaining.packs),
       note: isCovered
-        ? `${hasEnough ? 'You have enough, so nothing' : 'Nothing'} is left to buy`
+        ? 'Nothing is left to buy'
         : describeQuotient(shortage, quote.packSize, remaining.packs),
     },
     ...(isCovered

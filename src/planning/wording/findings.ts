@@ -16,14 +16,20 @@ export function describeVariance({ project, totals, shortages }: ProjectPlan): F
   if (!hasPlan) {
     return { text: isActive(project) ? NOTHING_PLANNED : 'Nothing was planned', mood: 'neutral' };
   }
-  if (variance.eq(0)) return { text: 'Exactly on plan', mood: 'neutral' };
   const amount = formatMoney(variance, project.currencyCode);
   if (variance.gt(0)) return { text: `${amount} over plan`, mood: 'bad' };
+  const short = `with ${formatCount(shortages.length, 'material')} short`;
+  if (variance.eq(0)) {
+    return {
+      text: shortages.length > 0 ? `On plan, but ${short}` : 'Exactly on plan',
+      mood: 'neutral',
+    };
+  }
   if (shortages.length === 0) return { text: `${amount} under plan`, mood: 'good' };
-  const caveat = isActive(project)
-    ? ' so far'
-    : `, with ${formatCount(shortages.length, 'material')} short`;
-  return { text: `${amount} under plan${caveat}`, mood: 'neutral' };
+  return {
+    text: `${amount} under plan${isActive(project) ? ' so far' : `, ${short}`}`,
+    mood: 'neutral',
+  };
 }
 
 /** Which of the two has taken the remaining budget below zero, if either has. */

@@ -10,7 +10,7 @@ export const listed = (items: readonly string[]): string =>
   [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
 
 /** 2 quotes and 1 photo. What there is none of is left out. */
-const listCounts = (counts: Record<string, number>) =>
+export const listCounts = (counts: Record<string, number>) =>
   listed(
     Object.entries(counts).flatMap(([noun, count]) => (count > 0 ? formatCount(count, noun) : [])),
   );

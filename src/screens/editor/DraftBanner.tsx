@@ -9,7 +9,7 @@ import { useLazyPlan, useRuntime } from '@/store/hooks';
 import { titleOf } from './subjects';
 import { confirmDiscard } from './useEditor';
 
-function routeTo({ kind, id, projectId, materialId = '' }: FormSubject): AnyRoute {
+function routeTo({ kind, id, projectId, materialId = '', returnOf }: FormSubject): AnyRoute {
   switch (kind) {
     case 'project':
       return ['ProjectForm', { projectId }];
@@ -18,7 +18,7 @@ function routeTo({ kind, id, projectId, materialId = '' }: FormSubject): AnyRout
     case 'quote':
       return ['QuoteForm', { projectId, materialId, quoteId: id }];
     default:
-      return ['Purchase', { projectId, purchaseId: id, kind }];
+      return ['Purchase', { projectId, purchaseId: id, kind, returnOf }];
   }
 }
 

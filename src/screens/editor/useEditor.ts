@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { Form } from '@/components/ui/form/useField';
 import { confirm } from '@/components/ui/sheet/dialogs';
@@ -72,6 +72,16 @@ export function useEditor<Values extends FieldValues, Input>(
     resolver: resolverFor(reader, decimalMark),
   });
   const { isChanged, dropDraft } = useDraft(subject, initial, { getValues, subscribe });
+
+  // The reason may no longer hold once anything is changed.
+  useEffect(() => {
+    if (failure) {
+      return subscribe({
+        formState: { values: true },
+        callback: ({ name }) => name && setFailure(null),
+      });
+    }
+  }, [failure, subscribe]);
 
   const lastField = useRef<{ name: string; onMovedOn: () => void }>(null);
   function enterField(name: string, onMovedOn: () => void) {

@@ -6,14 +6,14 @@ import { ask } from '@/components/ui/sheet/sheetStore';
 import { useStack } from '@/navigation/routes';
 import { purchasesOf } from '@/planning/ledger';
 import type { MaterialEntry, PurchaseEntry } from '@/planning/records';
-import { formatCount } from '@/planning/wording/format';
-import { alsoDeletes } from '@/planning/wording/phrases';
+import { alsoDeletes, listCounts } from '@/planning/wording/phrases';
 import { useMaterialFigures, usePlan, useRuntime } from '@/store/hooks';
 import { attemptDelete } from '../failures/attempt';
 
 /** Resolves to the purchase that the user wants to open, if any. */
 function explainBlockedDelete(material: MaterialEntry, purchases: readonly PurchaseEntry[]) {
-  const title = `${material.name} is in ${formatCount(purchases.length, 'purchase')}`;
+  const returns = purchases.filter(({ kind }) => kind === 'return').length;
+  const title = `${material.name} is in ${listCounts({ purchase: purchases.length - returns, return: returns })}`;
   return ask<string>(title, (open, dismiss) => (
     <SheetBody
       title={title}

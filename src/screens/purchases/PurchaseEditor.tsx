@@ -35,7 +35,7 @@ export function PurchaseEditor({
     saved ?? (kind === 'return' ? startReturn(plan, from) : startPurchase(plan, quoteIds));
 
   const editor = useEditor({
-    subject: { kind: opening.kind, id, isNew: !saved, projectId },
+    subject: { kind: opening.kind, id, isNew: !saved, projectId, returnOf },
     reader: purchaseForm(plan, opening),
     save: (input) => actions.savePurchase(projectId, input, id),
   });

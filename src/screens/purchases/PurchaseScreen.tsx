@@ -4,6 +4,7 @@ import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { ScreenProps } from '@/navigation/routes';
 import { isActive } from '@/planning/lifecycle';
+import { PURCHASE_WORDS } from '@/planning/wording/purchases';
 import { usePlan } from '@/store/hooks';
 import { PhotoTray } from '../photos/PhotoTray';
 import { useProjectCommands } from '../projects/useProjectCommands';
@@ -21,7 +22,7 @@ export function PurchaseScreen({ route, navigation }: ScreenProps<'Purchase'>) {
   }
   return (
     <Screen>
-      <ScreenHeader title="Purchase" onExit={navigation.goBack} />
+      <ScreenHeader title={PURCHASE_WORDS[purchase.kind].noun} onExit={navigation.goBack} />
       <ScreenBody>
         <ReadOnlyBanner project={plan.project} onReopen={reopen} />
         <ReadOnlyPurchase purchase={purchase} plan={plan} />

@@ -69,10 +69,10 @@ test.each([
 
 test('the switch changes only how an untouched saved price is shown', () => {
   const form = quoteForm(aQuote(7000, 9.15), 'pcs', 'EUR');
-  const packPrice = form.savedPriceText({ packSize: '7000', pricedPer: 'unit' }, '.');
-  expect(packPrice).toBe('0.0013');
-  expect(read(form, { pricedPer: 'unit', packPrice }).packPrice).toBe(9.15);
-  expect(read(form, { pricedPer: 'unit', packPrice, keepsSavedPrice: false }).packPrice).toBe(9.1);
+  const perUnit = form.switchedTo('unit', form.start('.'), '.');
+  expect([perUnit.packPrice, read(form, perUnit).packPrice]).toEqual(['0.0013', 9.15]);
+  expect(form.switchedTo('pack', perUnit, '.').packPrice).toBe('9.15');
+  expect(form.switchedTo('pack', { ...perUnit, isPriceTyped: true }, '.').packPrice).toBe('0.0013');
 });
 
 test('a required quantity keeps its sum, which gives way in another unit only if it has units', () => {

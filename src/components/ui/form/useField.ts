@@ -29,7 +29,7 @@ export interface FieldProps<Values extends FieldValues> {
   /** The field that Next moves to. Without one the key is Done, which hides the keyboard. */
   next?: FieldPath<Values>;
   /** Called before the user's own change to the text. */
-  onEdit?: () => void;
+  onEdit?: (typed: string) => void;
 }
 
 /** Binds a text input to a form. `fault` is set while the field fails, shown or not. */
@@ -55,7 +55,7 @@ export function useField<Values extends FieldValues>({
     // iOS can report a change when only the cursor of a multiline input has moved.
     if (typed === form.getValues(name)) return;
     setTypedAtSubmit(submitCount);
-    onEdit?.();
+    onEdit?.(typed);
     onChange(typed);
   }
 
