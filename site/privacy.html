@@ -26,6 +26,8 @@
         <p>
           When you restore a backup, the data from before it is kept on the device as a snapshot,
           with its photos, so that you can recover it. The next restore replaces that snapshot.
+          Damaged data that you set aside is kept until you delete it, and a form that you have
+          changed until you save or discard it.
         </p>
       </section>
       <section class="card">
@@ -34,17 +36,14 @@
           The app opens the camera or your photo library only when you ask, and sees only the
           pictures that you take or choose. It stores a copy with no location data.
         </p>
-        <p>
-          While you pick a picture, the form you were filling in is kept on the device, so that it
-          is not lost if the phone closes the app.
-        </p>
+        <p></p>
       </section>
       <section class="card">
         <h2>Backup files</h2>
         <p>
           A backup is made only when you export or share one, and goes only where you send it. It
           holds all your projects and photos, and <b>it is not encrypted</b>: anyone who has the
-          file can read it.
+          file can read it. A list to buy that you share also goes only where you send it.
         </p>
       </section>
       <section class="card">

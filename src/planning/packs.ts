@@ -14,7 +14,7 @@ export interface Cover {
 }
 
 /** A gap of less than this share is no gap. */
-export const TOLERANCE = decimal('1e-9');
+const TOLERANCE = decimal('1e-9');
 
 export const neededFor = ({ requiredQty, wastePct }: Need): Decimal =>
   decimal(wastePct).times(0.01).plus(1).times(requiredQty);

@@ -13,7 +13,7 @@ export const formatExact = (value: Numeric): string => grouped(decimal(value).to
 /** Two decimals and no currency: 1,234.50. */
 export const formatAmount = (value: Numeric): string => grouped(decimal(value).round(2).toFixed(2));
 
-export const withUnit = (number: string, unit: string): string =>
+const withUnit = (number: string, unit: string): string =>
   `${number}${NO_BREAK}${unit.replace(/ /g, NO_BREAK)}`;
 
 /** English plurals that a unit is known to end in. Any other unit stays as the user wrote it. */

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
+import { expect } from '@playwright/test';
 
 /** The app as a user handles it: by what the screen says. */
 export class Wholepack {
@@ -32,8 +33,12 @@ export class Wholepack {
 
   /** A touch near the last one waits, as it would otherwise be the second of a double tap. */
   async #aimAt(control, down = 0.5) {
-    await control.scrollIntoViewIfNeeded();
-    const box = await control.boundingBox();
+    let box;
+    // A control of the same name on the screen before may go just as it is found.
+    await expect(async () => {
+      await control.scrollIntoViewIfNeeded();
+      expect((box = await control.boundingBox())).not.toBeNull();
+    }).toPass({ timeout: 45_000 });
     const point = { x: box.x + box.width / 2, y: box.y + box.height * down };
     const { x, y, time } = this.#lastTap;
     if (Math.hypot(point.x - x, point.y - y) < 80) await setTimeout(time + 320 - Date.now());
