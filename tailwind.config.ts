@@ -37,7 +37,8 @@ export default {
       transparent: 'transparent',
       ...mapValues(palettes.light, (_, name) => `var(--${name})`),
     },
-    fontFamily: fonts,
+    // A phone takes the first name, and finds other scripts in the system's font by itself.
+    fontFamily: mapValues(fonts, (family) => [family, 'system-ui', 'sans-serif']),
     // Text is in rem and space in px, so a larger text size grows only the text, as on a phone.
     fontSize: {
       ...mapValues<readonly [number, number], [string, string]>(textSizes, ([size, line]) => [

@@ -6,6 +6,7 @@ import {
   describeVariance,
 } from '@/planning/wording/findings';
 import { formatMoney } from '@/planning/wording/format';
+import { isLongAmount } from '../ui/Amount';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
@@ -23,21 +24,20 @@ interface ForecastProps {
 export function Forecast({ plan, onOpenList, onRecordPurchase }: ForecastProps) {
   const { project, totals, purchases } = plan;
   const { cost, state, leftOut } = describeStillToBuy(plan);
+  const forecast = formatMoney(totals.forecast, project.currencyCode);
   return (
     <Spread className="rounded-card bg-card pr-4">
       <Pressable
         role="button"
         accessibilityHint="Opens the list to buy"
         onPress={onOpenList}
-        className="min-h-11 max-w-full grow justify-center py-3.5 pl-4 active:opacity-60"
+        className={`min-h-11 max-w-full grow justify-center py-3.5 pl-4 active:opacity-60 ${isLongAmount(forecast) ? 'basis-full' : 'basis-text-lg'}`}
       >
         <View className="flex-row items-center gap-0.5">
           <Text weight="semibold">{state ?? `${cost} still to buy`}</Text>
           <Icon name="chevron-forward" size={15} color="muted" />
         </View>
-        {!!cost && (
-          <Caption>Heading for {formatMoney(totals.forecast, project.currencyCode)} in all</Caption>
-        )}
+        {!!cost && <Caption>Heading for {forecast} in all</Caption>}
         {!!leftOut && <Caption>Leaves out {leftOut}</Caption>}
         <FindingLine finding={describeForecast(plan)} />
         {totals.hasPlan && purchases.length > 0 && (!cost || totals.variance.gt(0)) && (

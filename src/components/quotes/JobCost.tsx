@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import type { Decimal } from '@/planning/decimal';
 import type { Cover } from '@/planning/packs';
 import { formatMoney } from '@/planning/wording/format';
-import { Amount } from '../ui/Amount';
+import { Amount, isLongAmount } from '../ui/Amount';
 import { Lead, Spread } from '../ui/Spread';
 import { PackBar } from './PackBar';
 
@@ -19,7 +19,7 @@ export function JobCost({ cover, needed, currency, children }: JobCostProps) {
     <>
       <Spread>
         {/* What stands beside a long amount may hold one as long. */}
-        <Lead className={cost.length > 12 ? 'min-w-full' : ''}>{children}</Lead>
+        <Lead className={isLongAmount(cost) ? 'min-w-full' : ''}>{children}</Lead>
         <Amount size="total">{cost}</Amount>
       </Spread>
       <PackBar cover={cover} needed={needed} isHighlighted />

@@ -6,6 +6,9 @@ import { Text, type TextProps } from './Text';
 const MARGINS = 132;
 const SMALLER = ['heading', 'row', 'label'] as const;
 
+/** Whether words that hold such an amount need a line to themselves. */
+export const isLongAmount = (amount: string): boolean => amount.length > 12;
+
 interface AmountProps extends Pick<TextProps, 'weight' | 'color'> {
   size?: 'row' | 'heading' | 'figure' | 'total';
   children: string;
