@@ -2,6 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
 import { expect } from '@playwright/test';
 
+const isOnSlidingSheet = (element) =>
+  element.closest('[role=dialog]')?.getBoundingClientRect().bottom > innerHeight + 1;
+
 /** The app as a user handles it: by what the screen says. */
 export class Wholepack {
   #lastTap = {};
@@ -36,9 +39,10 @@ export class Wholepack {
     let box;
     // A control of the same name on the screen before may go just as it is found.
     await expect(async () => {
+      expect(await control.evaluate(isOnSlidingSheet)).toBe(false);
       await control.scrollIntoViewIfNeeded();
       expect((box = await control.boundingBox())).not.toBeNull();
-    }).toPass({ timeout: 45_000 });
+    }).toPass({ intervals: [30], timeout: 45_000 });
     const point = { x: box.x + box.width / 2, y: box.y + box.height * down };
     const { x, y, time } = this.#lastTap;
     if (Math.hypot(point.x - x, point.y - y) < 80) await setTimeout(time + 320 - Date.now());
