@@ -101,7 +101,8 @@ export function createBackups({ device, database, library, snapshots, onRestored
     exportAll: (destination: Destination, job: Job) =>
       library.withoutSweep(async () => {
         const exported = await exporter.send(await database.read(readRecords), destination, job);
-        // A share sheet does not tell whether anything was sent. // Damaged data is not written to, and the export stands all the same.
+        // A share sheet does not tell whether anything was sent.
+        // Damaged data is not written to, and the export stands all the same.
         if (destination === 'folder') {
           await database
             .check()

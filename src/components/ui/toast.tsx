@@ -1,9 +1,9 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useMotionDuration } from './useMotionDuration';
 
 /** Clears a floating button, where there is no footer. */
@@ -22,7 +22,7 @@ export function useToastClearance(height: number): void {
 /** Stands just above the footer, wherever the keyboard has put that. Touches pass through it. */
 function Pill({ message, footer }: { message?: string; footer: number }) {
   const { bottom } = useSafeAreaInsets();
-  const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboard = useKeyboardHeight();
   const marginBottom = Math.max(bottom, keyboard) + Math.max(LEAST_CLEARANCE, footer + GAP);
   return (
     <View

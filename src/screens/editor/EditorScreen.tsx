@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyTargetContext, SumKeys, type KeyTarget } from '@/components/numbers/SumKeys';
 import { Announced } from '@/components/ui/Announced';
@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Pressable } from '@/components/ui/Pressable';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useKeyboardHeight } from '@/components/ui/useKeyboardHeight';
 import { useStack } from '@/navigation/routes';
 import { titleOf } from './subjects';
 import type { Editor } from './useEditor';
@@ -28,7 +29,7 @@ function useIsCramped(buttons: number): boolean {
   const rows = fontScale > 1 ? buttons : 1;
   const needed =
     (HEIGHTS.header + HEIGHTS.field + HEIGHTS.buttons * rows) * fontScale + HEIGHTS.keys;
-  const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboard = useKeyboardHeight();
   return keyboard > 0 && height - top - keyboard < needed;
 }
 
