@@ -56,7 +56,7 @@ test('a pack goes back in five taps, and I have enough keeps it off the list', a
 
   await app.tap(app.role('tab', /^Bought/), 'Record return');
   await app.fill({ 'Amount refunded': 729 });
-  await app.tap('Save');
+  await app.tap(app.button('Save'));
   await expect(app.text('€1.00 more refunded than paid')).toBeVisible();
   await app.fill({ 'Amount refunded': 7 });
   await expect(app.text('Not saved')).toHaveCount(0);

@@ -49,11 +49,15 @@ export class Wholepack {
     return point;
   }
 
+  /** Taps each in turn. After Save it waits until the form has closed. */
   async tap(...targets) {
-    for (const control of targets.map(this.#control)) {
+    for (const target of targets) {
+      const control = this.#control(target);
       const point = await this.#aimAt(control);
+      const save = target === 'Save' ? await control.elementHandle() : null;
       await control.tap();
       this.#lastTap = { ...point, time: Date.now() };
+      await save?.waitForElementState('hidden');
     }
   }
 
@@ -80,12 +84,9 @@ export class Wholepack {
     }
   }
 
-  /** Fills the form in, saves it, and waits until it has closed. */
   async save(fields = {}) {
     await this.fill(fields);
-    const button = await this.button('Save').elementHandle();
     await this.tap('Save');
-    await button.waitForElementState('hidden');
   }
 
   async choose(button, files) {
