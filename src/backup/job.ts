@@ -1,3 +1,5 @@
+import { pause } from '@/device/pause';
+
 /** How the screen follows, and stops, a long export or import. */
 export interface Job {
   signal: AbortSignal;
@@ -15,7 +17,7 @@ export function progressReporter({ signal, onProgress }: Job): (share: number) =
   return async (share) => {
     if (performance.now() - lastYield >= YIELD_EVERY_MS) {
       onProgress(share);
-      await new Promise((resolve) => setTimeout(resolve));
+      await pause();
       lastYield = performance.now();
     }
     if (signal.aborted) throw new Cancelled();

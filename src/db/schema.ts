@@ -8,6 +8,7 @@ import {
   text,
   type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
+import { PURCHASE_KINDS } from '@/planning/ledger';
 import { STATUSES } from '@/planning/lifecycle';
 
 /** `seq` is the order of entry. Unlike an implicit rowid, it survives VACUUM and table rebuilds. */
@@ -100,9 +101,7 @@ export const purchases = sqliteTable(
     store: text('store').notNull(),
     amountPaid: real('amount_paid').notNull(),
     note: text('note').notNull(),
-    kind: text('kind', { enum: ['purchase', 'return'] })
-      .notNull()
-      .default('purchase'),
+    kind: text('kind', { enum: PURCHASE_KINDS }).notNull().default('purchase'),
   },
   (table) => [
     index('batches_project').on(table.projectId),

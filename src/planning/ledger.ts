@@ -4,7 +4,9 @@ import type { Line, Purchase, PurchaseEntry } from './records';
 
 // What is bought and paid, after returns. Every screen reads it from here.
 
-export type PurchaseKind = Purchase['kind'];
+export const PURCHASE_KINDS = ['purchase', 'return'] as const;
+
+export type PurchaseKind = (typeof PURCHASE_KINDS)[number];
 
 type Packs = Pick<Line, 'materialId' | 'packsBought' | 'packSize'>;
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { isDay } from './days';
 import { decimal } from './decimal';
+import { PURCHASE_KINDS } from './ledger';
 import { STATUSES } from './lifecycle';
 import { MAX_LENGTH } from './limits';
 import { faultIn, IN_HAND, MONEY, PACKS, QUANTITY, WASTE, type NumberRule } from './numberRules';
@@ -116,7 +117,7 @@ export const lineRecord = v.object({ id, batchId: id, ...lineFields.entries });
 
 export const purchaseFields = v.object({
   /** A return's amount and packs are stored positive too. */
-  kind: v.picklist(['purchase', 'return']),
+  kind: v.picklist(PURCHASE_KINDS),
   date: v.custom<string>(
     (value) => typeof value === 'string' && value.length === 10 && isDay(value),
     'Choose a date',

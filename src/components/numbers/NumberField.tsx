@@ -2,8 +2,9 @@ import type { PropsWithChildren } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
 import { currencySymbol } from '@/planning/wording/format';
-import { bareTextSizes, COLUMN_WIDTH, digitsWidth } from '@/theme/tokens';
+import { bareTextSizes, digitsWidth } from '@/theme/tokens';
 import { FieldBox, type FieldLook } from '../ui/form/FieldBox';
+import { useColumnWidth } from '../ui/useColumnWidth';
 import { NumberMessage, SumResult } from './NumberMessage';
 import { useNumberField, type NumberInputProps } from './useNumberField';
 
@@ -26,13 +27,12 @@ export function NumberField<Values extends FieldValues>({
   ...look
 }: NumberFieldProps<Values>) {
   const field = useNumberField({ form, name, label, next, onEdit, rule });
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const half = useColumnWidth() / 2 - HALF_MARGINS;
   const prefix = rule.currency && currencySymbol(rule.currency);
   const suffix = look.suffix ?? rule.unit;
   const characters = [prefix, field.input.value, suffix].join('').length;
-  const fitsHalf =
-    digitsWidth(characters, bareTextSizes.field * fontScale) <=
-    Math.min(width, COLUMN_WIDTH) / 2 - HALF_MARGINS;
+  const fitsHalf = digitsWidth(characters, bareTextSizes.field * fontScale) <= half;
   return (
     <View className={isPaired && fitsHalf ? 'max-w-full grow basis-text-md' : 'w-full'}>
       <FieldBox

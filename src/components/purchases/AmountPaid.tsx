@@ -1,11 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { purchaseRules, type PurchaseValues } from '@/planning/input/purchaseForm';
 import type { Estimate, ReadLine } from '@/planning/input/purchaseLines';
 import type { PurchaseKind } from '@/planning/ledger';
 import { currencySymbol, formatMoney } from '@/planning/wording/format';
 import { moreOrLess } from '@/planning/wording/phrases';
 import { describeLinePrices, PURCHASE_WORDS } from '@/planning/wording/purchases';
-import { COLUMN_WIDTH, digitsWidth, fixedTextSizes } from '@/theme/tokens';
+import { digitsWidth, fixedTextSizes } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import { NumberMessage, SumResult } from '../numbers/NumberMessage';
 import { useNumberField } from '../numbers/useNumberField';
@@ -15,8 +15,7 @@ import { GrowingInput } from '../ui/form/GrowingInput';
 import type { Form } from '../ui/form/useField';
 import { Icon } from '../ui/Icon';
 import { Caption, Text } from '../ui/Text';
-
-const MARGINS = 72;
+import { useCardWidth } from '../ui/useColumnWidth';
 
 interface AmountPaidProps {
   form: Form<PurchaseValues>;
@@ -41,10 +40,9 @@ export function AmountPaid({ form, kind, lines, estimate, currency, autoFocus }:
   const difference = paid === undefined ? undefined : estimate?.amount.neg().plus(paid);
   const linePrices = describeLinePrices(lines, paid, kind, currency);
   const symbol = currencySymbol(currency);
-  const { width } = useWindowDimensions();
+  const room = useCardWidth();
   const isLong =
-    digitsWidth(symbol.length + field.input.value.length, fixedTextSizes.amount) >
-    Math.min(width, COLUMN_WIDTH) - MARGINS;
+    digitsWidth(symbol.length + field.input.value.length, fixedTextSizes.amount) > room;
   return (
     <View className={`rounded-card bg-card ${edgeOf(field.isFocused, !!field.fault)}`}>
       <View className="gap-1 px-3.5 py-2.5">

@@ -21,6 +21,7 @@ interface BoughtChipsProps {
 export function BoughtChips({ plan, returnable, from, lines, onAdd }: BoughtChipsProps) {
   if (returnable.length === 0) return null;
   const used = new Set(lines.map(packKey));
+  const unused = returnable.filter((pack) => !used.has(packKey(pack)));
   const materials = new Map(plan.materials.map(({ material }) => [material.id, material]));
   const packsOf = groupBy(returnable, ({ materialId }) => materialId);
 
@@ -42,16 +43,14 @@ export function BoughtChips({ plan, returnable, from, lines, onAdd }: BoughtChip
   const handleAddLine = () =>
     showMenu(
       'What went back?',
-      returnable
-        .filter((pack) => !used.has(packKey(pack)))
-        .map((pack) => ({ ...describe(pack), icon: 'cube-outline' })),
+      unused.map((pack) => ({ ...describe(pack), icon: 'cube-outline' })),
     );
 
   return (
     <LineChips
       title="Bought"
       offers={offers}
-      onAddLine={returnable.every((pack) => used.has(packKey(pack))) ? undefined : handleAddLine}
+      onAddLine={unused.length > 0 ? handleAddLine : undefined}
     />
   );
 }

@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
-import { COLUMN_WIDTH, digitsWidth, textSizes } from '@/theme/tokens';
+import { digitsWidth, textSizes } from '@/theme/tokens';
 import { Text, type TextProps } from './Text';
+import { useColumnWidth } from './useColumnWidth';
 
 /** The page, a card, and an icon and a button beside the amount. */
 const MARGINS = 132;
@@ -16,8 +16,7 @@ interface AmountProps extends Pick<TextProps, 'weight' | 'color'> {
 
 /** The price that ends a row. It stays at the right on a line of its own too, and shrinks rather than break. */
 export function Amount({ size = 'row', weight = 'bold', color, children }: AmountProps) {
-  const { width } = useWindowDimensions();
-  const room = Math.min(width, COLUMN_WIDTH) - MARGINS;
+  const room = useColumnWidth() - MARGINS;
   const mostScale = (name: keyof typeof textSizes) =>
     room / digitsWidth(children.length, textSizes[name][0]);
   const fitting = [size, ...SMALLER].find((name) => mostScale(name) >= 1) ?? 'micro';

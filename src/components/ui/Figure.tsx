@@ -1,9 +1,7 @@
 import { Text, useWindowDimensions } from 'react-native';
-import { COLUMN_WIDTH, digitsWidth, textSizes } from '@/theme/tokens';
+import { digitsWidth, textSizes } from '@/theme/tokens';
 import { COLORS, TABULAR, type TextProps } from './Text';
-
-/** The margins of the page and of a card, on both sides. */
-const MARGINS = 72;
+import { useCardWidth } from './useColumnWidth';
 
 interface FigureProps extends Pick<TextProps, 'color' | 'role'> {
   children: string;
@@ -11,8 +9,8 @@ interface FigureProps extends Pick<TextProps, 'color' | 'role'> {
 
 /** A screen's main figure, as large as the user's text size asks for and one line allows. */
 export function Figure({ color = 'ink', role, children }: FigureProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const fitting = (Math.min(width, COLUMN_WIDTH) - MARGINS) / digitsWidth(children.length, 1);
+  const { fontScale } = useWindowDimensions();
+  const fitting = useCardWidth() / digitsWidth(children.length, 1);
   const fontSize = Math.max(textSizes.body[0], Math.min(textSizes.display[0] * fontScale, fitting));
   return (
     <Text

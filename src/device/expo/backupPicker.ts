@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { Refusal } from '@/planning/Refusal';
 import type { BackupPicker } from '../backupPicker';
+import { pause } from '../pause';
 import { hasCode } from './errorCode';
 import { expoFiles, fileInCache } from './files';
 
@@ -40,7 +41,7 @@ async function copyWhole(file: File, directory: Directory): Promise<void> {
   let copy = findCopy();
   for (const wait of PATIENCE_MS) {
     if (copy?.size === file.size) return;
-    await new Promise((resolve) => setTimeout(resolve, wait));
+    await pause(wait);
     copy ??= findCopy();
   }
   if (copy?.size === file.size) return;

@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { Files, Folder } from '../files';
+import { pause } from '../pause';
 import { expoCrypto } from './crypto';
 import type { TemporaryFiles } from './preparePhoto';
 
@@ -53,7 +54,7 @@ function folder(directory: () => Directory): Folder {
         async write(text) {
           const bytes = new TextEncoder().encode(text);
           for (let start = 0; start < bytes.length; start += WRITE_PIECE) {
-            if (start > 0) await new Promise((resolve) => setTimeout(resolve));
+            if (start > 0) await pause();
             handle.writeBytes(bytes.slice(start, start + WRITE_PIECE));
           }
         },

@@ -1,4 +1,5 @@
 import { decode, toRGBA8 } from 'upng-js';
+import { pause } from '../pause';
 
 // JPEG has no transparency, and Android's encoder turns it black. The image library can lay a
 // photo on a colour only in a browser, so a transparent one is laid on white here.
@@ -33,7 +34,7 @@ export async function onWhite(png: ArrayBuffer): Promise<Uint8Array<ArrayBuffer>
   const { width, height, rgba } = pixelsOf(png);
   const bitmap = blankBitmap(width, height).fill(OPAQUE, HEADER_BYTES);
   for (let row = 0, from = 0; row < height; row++) {
-    if (row % ROWS_AT_A_TIME === 0) await new Promise((resolve) => setTimeout(resolve));
+    if (row % ROWS_AT_A_TIME === 0) await pause();
     let to = HEADER_BYTES + (height - 1 - row) * width * 4;
     for (let column = 0; column < width; column++, from += 4, to += 4) {
       const alpha = (rgba[from + 3] ?? 0) / OPAQUE;

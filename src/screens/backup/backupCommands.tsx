@@ -76,11 +76,11 @@ export const importPicked = (
   });
 
 export const thenRestoring =
-  (approve: Approve): Approve =>
+  (approve: Approve, busyTitle = 'Restoring the backup'): Approve =>
   async (preview) => {
     hideProgress();
     const isApproved = await approve(preview);
-    if (isApproved) showBusy('Restoring the backup');
+    if (isApproved) showBusy(busyTitle);
     return isApproved;
   };
 
@@ -96,12 +96,7 @@ export function backupCommands({ backups, device }: Runtime) {
     return answer !== null;
   });
 
-  const approveRecovery: Approve = async (preview) => {
-    hideProgress();
-    const isApproved = await confirmRecover(preview);
-    if (isApproved) showBusy('Recovering your data');
-    return isApproved;
-  };
+  const approveRecovery = thenRestoring(confirmRecover, 'Recovering your data');
 
   return {
     exportTo: (destination: Destination) =>
